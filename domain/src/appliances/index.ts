@@ -1,0 +1,2 @@
+export * from './safeRanges';
+export * from './sensorFields';

@@ -1,0 +1,4 @@
+export * from './reading';
+export * from './sensorIds';
+export * from './silence';
+export * from './usableValues';
