@@ -1,0 +1,55 @@
+import { QueryTypes, Sequelize, type Transaction } from 'sequelize';
+
+import { SECOND } from '@pennyfrost/domain/time';
+
+import { defineModels, type Models } from './models';
+
+export interface Database {
+  sequelize: Sequelize;
+  models: Models;
+  /** Runs one statement with `$name` parameters, and gives the rows that it returns. */
+  query<Row extends object>(
+    sql: string,
+    bind?: Record<string, unknown>,
+    transaction?: Transaction,
+  ): Promise<Row[]>;
+  transaction<Result>(work: (transaction: Transaction) => Promise<Result>): Promise<Result>;
+  /** Waits for a named lock, shared by every server, and holds it until the transaction ends. */
+  lock(name: string, transaction: Transaction): Promise<void>;
+  close(): Promise<void>;
+}
+
+const POOL_SIZE = 16;
+
+export function connectDatabase(url: string): Database {
+  const sequelize = new Sequelize(url, {
+    logging: false,
+    define: { underscored: true, timestamps: false },
+    pool: { max: POOL_SIZE, acquire: 8 * SECOND, idle: 60 * SECOND },
+    dialectOptions: {
+      application_name: 'pennyfrost',
+      keepAlive: true,
+      connectionTimeoutMillis: 5 * SECOND,
+      // Compiling these short queries costs far more than running them.
+      options: '-c jit=off',
+    },
+  });
+
+  const query: Database['query'] = (sql, bind, transaction) =>
+    sequelize.query(sql, { bind, transaction, type: QueryTypes.SELECT, raw: true });
+
+  return {
+    sequelize,
+    models: defineModels(sequelize),
+    query,
+    transaction: (work) => sequelize.transaction(work),
+    async lock(name, transaction) {
+      await query(
+        'SELECT pg_advisory_xact_lock(hashtextextended($name, 0))',
+        { name },
+        transaction,
+      );
+    },
+    close: () => sequelize.close(),
+  };
+}
