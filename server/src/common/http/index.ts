@@ -1,0 +1,4 @@
+export * from './createApp';
+export * from './listen';
+export * from './refusal';
+export * from './route';

@@ -1,0 +1,3 @@
+export * from './brandedMail';
+export * from './mailer';
+export * from './smtpMailer';

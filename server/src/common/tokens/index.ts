@@ -1,0 +1,2 @@
+export * from './accessTokens';
+export * from './secrets';
