@@ -1,0 +1,3 @@
+import type { Route } from '~server/common/http';
+
+export const meRoutes: Route[] = [];

@@ -1,0 +1,3 @@
+import type { Job } from '~server/common/jobs';
+
+export const rollUpJobs: Job[] = [];
