@@ -1,0 +1,4 @@
+export * from './business';
+export * from './client';
+export * from './readings';
+export * from './standIn';

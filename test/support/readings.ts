@@ -1,0 +1,19 @@
+import { isoTime } from '@pennyfrost/domain/time';
+
+const reading =
+  (kind, field) =>
+  (sensorId, time, value, more = {}) => ({
+    sensorId,
+    kind,
+    ts: isoTime(time),
+    [field]: value,
+    ...more,
+  });
+
+export const temp = reading('temp', 'tempC');
+export const door = reading('door', 'doorOpen');
+export const power = reading('power', 'watts');
+
+/** Calls `make(time, index)` at each step from `from` to `to`, both included. */
+export const every = (step, from, to, make) =>
+  Array.from({ length: Math.floor((to - from) / step) + 1 }, (_, at) => make(from + at * step, at));
