@@ -4,6 +4,7 @@ import { isoTime } from '@pennyfrost/domain/time';
 
 import { anyone } from '~server/common/guards';
 import { fieldRefusal, route } from '~server/common/http';
+import { zonedTime } from '~server/common/zonedTime';
 
 import type { Outbox } from './outbox';
 
@@ -18,7 +19,7 @@ export const testRoutes = (outbox: Outbox, advanceTo: (time: number) => Promise<
     path: '/test/clock',
     summary: 'Move the clock forward, running all that falls due on the way',
     access: anyone,
-    body: z.object({ to: z.iso.datetime({ offset: true }).transform(Date.parse) }),
+    body: z.object({ to: zonedTime }),
     answer: z.object({ now: z.string() }),
     async handle({ services: { clock }, body }) {
       if (body.to < clock.now()) {

@@ -2,6 +2,8 @@ import { z } from 'zod';
 
 import { MAX_SENSOR_ID_LENGTH, SENSOR_KINDS } from '@pennyfrost/domain/readings';
 
+import { zonedTime } from '~server/common/zonedTime';
+
 /** Well past any true value, and well inside what the database can hold. */
 const LARGEST = 1e12;
 
@@ -24,9 +26,7 @@ export const incomingReadingSchema = z
         .min(1, 'must not be empty')
         .max(MAX_SENSOR_ID_LENGTH, `must be at most ${MAX_SENSOR_ID_LENGTH} characters`)
         .regex(/^[^\p{Cc}\p{Cs}]*$/u, 'must not hold control characters'),
-      ts: z.iso
-        .datetime({ offset: true, error: 'must be an ISO 8601 time with a zone' })
-        .transform(Date.parse),
+      ts: zonedTime,
       kind: z.enum(SENSOR_KINDS, `must be one of ${SENSOR_KINDS.join(', ')}`),
       tempC: measure,
       doorOpen: flag,
