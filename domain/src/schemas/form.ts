@@ -1,6 +1,12 @@
-import { object, type ObjectShape } from 'yup';
+import { NumberSchema, object, StringSchema, type ObjectShape } from 'yup';
 
 const NOT_AN_OBJECT = 'The body must be a JSON object.';
+
+/** yup calls `toString` on whatever a text or number field is sent, which JSON can overwrite. */
+function harmless(value: unknown, field: unknown): unknown {
+  const wantsScalar = field instanceof StringSchema || field instanceof NumberSchema;
+  return wantsScalar && typeof value === 'object' && value !== null ? {} : value;
+}
 
 /**
  * Fields that a form and its route share. Any others are dropped, so that an answer can be sent
@@ -8,10 +14,12 @@ const NOT_AN_OBJECT = 'The body must be a JSON object.';
  */
 export const form = <Shape extends ObjectShape>(shape: Shape) =>
   object(shape)
-    .transform((value, _typed, schema) =>
-      schema.isType(value)
-        ? Object.fromEntries(Object.keys(shape).map((field) => [field, value[field]]))
-        : value,
+    .transform((sent, _typed, schema) =>
+      schema.isType(sent)
+        ? Object.fromEntries(
+            Object.entries(shape).map(([name, field]) => [name, harmless(sent[name], field)]),
+          )
+        : sent,
     )
     .nonNullable(NOT_AN_OBJECT)
     .typeError(NOT_AN_OBJECT);

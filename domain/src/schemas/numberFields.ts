@@ -31,8 +31,7 @@ export function numberField(noun: string, { unit = 'none', least, most, example 
   }
 
   return number()
-    .clone({ coerce: false })
-    .transform((typed: unknown) => {
+    .transform((_coerced, typed: unknown) => {
       if (typeof typed === 'string' && !visibleText(typed)) return undefined;
       const meanings = meaningsOf(typed);
       return meanings.length === 1 ? meanings[0] : typed;

@@ -9,11 +9,14 @@ const UNSTORABLE = /[^\n -~\u00a0-\ud7ff\ue000-\u{10ffff}]/u;
 
 export const visibleText = (typed: string): string => typed.replace(INVISIBLE, '').trim();
 
-/** Text that `tidy` has cleaned. Unlike yup's own, it makes no text out of other types. */
+/** Trimmed text that the database can hold, cleaned further by `tidy`. */
 export const typedText = (noun: string, tidy: (text: string) => unknown = (text) => text) =>
   string()
-    .clone({ coerce: false })
-    .transform((value: unknown) => (typeof value === 'string' ? tidy(visibleText(value)) : value))
+    .transform((_coerced, typed: unknown) =>
+      typeof typed === 'string' || typeof typed === 'number'
+        ? tidy(visibleText(String(typed)))
+        : typed,
+    )
     .typeError(`The ${noun} must be text.`)
     .test(
       'storable',
