@@ -44,12 +44,18 @@ export const snoozeSchema = z.object({
 });
 export type Snooze = z.infer<typeof snoozeSchema>;
 
+export const testAlertSchema = z.object({ pushes: z.int(), mails: z.int() });
+export type TestAlert = z.infer<typeof testAlertSchema>;
+
 export const siteStatusSchema = snoozeSchema.extend({
   openAlerts: z.int(),
   worstAlert: alertSummarySchema.nullable(),
   needsReview: z.int(),
   firstToReview: alertSummarySchema.nullable(),
   silentSince: time.nullable().describe('Set while no sensor at the site is being heard'),
+  notRestarted: z
+    .array(z.object({ id, name: z.string() }))
+    .describe('Appliances that are still off or silent after the rest of the site came back'),
   lastCheckedAt: time.nullable(),
   checksOverdue: z.boolean(),
 });

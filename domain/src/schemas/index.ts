@@ -1,3 +1,4 @@
+export * from './acknowledgementForm';
 export * from './applianceForm';
 export * from './calendarFields';
 export * from './form';
