@@ -16,6 +16,7 @@ export const sensorSchema = z.object({
   intervalSeconds: z.int().nullable().describe('The longest it is silent when all is well'),
   hamperedChecks: z.array(z.enum(HAMPERABLE_CHECKS)).describe('Checks it reports too rarely for'),
   inverted: z.boolean(),
+  faulty: z.boolean().describe('Its newest value was an error code, and was thrown out'),
   latest: readingSchema.nullable().describe('Its newest values, merged over partial updates'),
 });
 export type Sensor = z.infer<typeof sensorSchema>;

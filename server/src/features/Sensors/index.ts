@@ -1,3 +1,1 @@
-import type { Route } from '~server/common/http';
-
-export const sensorRoutes: Route[] = [];
+export { sensorRoutes } from './routes';

@@ -1,6 +1,7 @@
 import { DataTypes, type Sequelize } from 'sequelize';
 
 import type { SensorKind } from '@pennyfrost/domain/readings';
+import type { Family } from '@pennyfrost/domain/sensors';
 
 import { serialKey, type Row } from './row';
 
@@ -14,7 +15,7 @@ export type SensorRow = Row<
     sensorId: string;
     foldedId: string;
     kind: SensorKind;
-    family: string | null;
+    family: Family | null;
     intervalSeconds: number | null;
     inverted: boolean;
   },
