@@ -18,5 +18,18 @@ export const tariffSchema = z.object({
 });
 export type Tariff = z.infer<typeof tariffSchema>;
 
+export const tariffListSchema = z.object({
+  tariffs: z.array(tariffSchema).describe('Oldest first'),
+});
+export type TariffList = z.infer<typeof tariffListSchema>;
+
 export const feedKeySchema = z.object({ id, name: z.string(), createdAt: time });
 export type FeedKey = z.infer<typeof feedKeySchema>;
+
+export const feedKeyListSchema = z.object({ feedKeys: z.array(feedKeySchema) });
+export type FeedKeyList = z.infer<typeof feedKeyListSchema>;
+
+export const newFeedKeySchema = feedKeySchema.extend({
+  key: z.string().describe('Given only this once'),
+});
+export type NewFeedKey = z.infer<typeof newFeedKeySchema>;

@@ -1,3 +1,1 @@
-import type { Route } from '~server/common/http';
-
-export const applianceRoutes: Route[] = [];
+export { applianceRoutes } from './routes';

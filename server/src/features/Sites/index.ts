@@ -1,3 +1,2 @@
-import type { Route } from '~server/common/http';
-
-export const siteRoutes: Route[] = [];
+export { siteRoutes } from './routes';
+export { createSite, presentSite } from './sites';

@@ -1,3 +1,2 @@
-import type { Route } from '~server/common/http';
-
-export const tariffRoutes: Route[] = [];
+export { tariffRoutes } from './routes';
+export { TARIFFS_OF_SITE, tariffsOf } from './tariffs';
