@@ -1,0 +1,4 @@
+export * from './createKitchen';
+export * from './faults';
+export * from './units';
+export type { SentReading } from './sensors';
