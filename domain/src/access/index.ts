@@ -1,6 +1,8 @@
 export const ROLES = ['owner', 'admin', 'viewer'] as const;
 export type Role = (typeof ROLES)[number];
 
+export const INVITATION_DAYS = 14;
+
 const MANAGERS = ['owner', 'admin'] as const;
 const OWNER = ['owner'] as const;
 

@@ -1,3 +1,4 @@
+export * from './accountForms';
 export * from './acknowledgementForm';
 export * from './applianceForm';
 export * from './calendarFields';

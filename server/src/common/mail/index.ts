@@ -1,3 +1,4 @@
 export * from './brandedMail';
 export * from './mailer';
+export * from './mailNow';
 export * from './smtpMailer';

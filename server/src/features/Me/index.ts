@@ -1,3 +1,1 @@
-import type { Route } from '~server/common/http';
-
-export const meRoutes: Route[] = [];
+export * from './routes';

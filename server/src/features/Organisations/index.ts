@@ -1,3 +1,2 @@
-import type { Route } from '~server/common/http';
-
-export const organisationRoutes: Route[] = [];
+export * from './presentOrganisation';
+export * from './routes';

@@ -1,3 +1,2 @@
-import type { Route } from '~server/common/http';
-
-export const teamRoutes: Route[] = [];
+export { takeUpInvitations } from './invitations';
+export * from './routes';

@@ -1,0 +1,33 @@
+import { newOrganisationSchema } from '@pennyfrost/domain/api';
+import { organisationForm } from '@pennyfrost/domain/schemas';
+
+import { onOrg, signedIn } from '~server/common/guards';
+import { route } from '~server/common/http';
+
+import { createOrganisation } from './createOrganisation';
+
+const NEW_PER_PERSON = { name: 'organisations', uses: 20, perSeconds: 24 * 60 * 60 };
+
+export const organisationRoutes = [
+  route({
+    method: 'post',
+    path: '/orgs',
+    summary: 'Create an organisation and its first site, and become its owner',
+    access: signedIn,
+    body: organisationForm,
+    answer: newOrganisationSchema,
+    async handle({ services, caller, body }) {
+      await services.rateLimits.spend(NEW_PER_PERSON, caller.email);
+      return createOrganisation(services, caller, body);
+    },
+  }),
+  route({
+    method: 'delete',
+    path: '/orgs/:id',
+    summary: 'Close an organisation, deleting all of its records',
+    access: onOrg('closeOrganisation'),
+    async handle({ services, caller }) {
+      await services.database.models.Organisation.destroy({ where: { id: caller.orgId } });
+    },
+  }),
+];
