@@ -1,0 +1,4 @@
+export * from './api';
+export * from './ApiError';
+export * from './createClient';
+export type * from './Query';
