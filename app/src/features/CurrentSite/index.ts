@@ -1,0 +1,3 @@
+export * from './hooks';
+export * from './selectors';
+export * from './slice';

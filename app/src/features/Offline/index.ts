@@ -1,0 +1,3 @@
+export * from './hooks';
+export * from './saga';
+export { offlineSlice } from './slice';

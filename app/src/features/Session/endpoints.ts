@@ -1,0 +1,12 @@
+import type { Me } from '@pennyfrost/domain/api';
+
+import { api } from '~common/api';
+
+export const sessionApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    getMe: build.query<Me, void>({ query: () => '/me', providesTags: ['Me'] }),
+  }),
+});
+
+export const { useGetMeQuery } = sessionApi;
+export const { getMe } = sessionApi.endpoints;

@@ -1,0 +1,4 @@
+export * from './endpoints';
+export * from './hooks';
+export * from './saga';
+export * from './slice';

@@ -1,0 +1,4 @@
+export * from './coverage';
+export * from './endpoints';
+export * from './hooks';
+export * from './slice';
