@@ -1,0 +1,6 @@
+export * from './BottomCard';
+export * from './CalendarCard';
+export * from './ConfirmCard';
+export * from './DiscardCard';
+export type { DateLimits } from './MonthGrid';
+export * from './PickerCard';

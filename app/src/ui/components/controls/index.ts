@@ -1,0 +1,5 @@
+export * from './IconButton';
+export * from './PeriodTabs';
+export * from './Pill';
+export * from './SearchBox';
+export * from './SegmentedTabs';

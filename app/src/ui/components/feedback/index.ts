@@ -1,0 +1,5 @@
+export * from './Banner';
+export * from './EmptyState';
+export * from './ErrorText';
+export * from './InAppOnlyBanner';
+export * from './QueryState';

@@ -1,0 +1,10 @@
+export * from './ChoiceField';
+export * from './DateField';
+export * from './FieldRow';
+export * from './Form';
+export * from './FormActions';
+export * from './FormCard';
+export * from './SwitchField';
+export * from './TextField';
+export { useFormField } from './useFormField';
+export { useSaveForm } from './useSaveForm';

@@ -1,0 +1,3 @@
+export * from './ListScreen';
+export * from './Screen';
+export * from './SnoozeBanner';

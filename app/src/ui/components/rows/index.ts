@@ -1,0 +1,3 @@
+export * from './CopyRow';
+export * from './ListRow';
+export * from './SwitchRow';

@@ -1,0 +1,48 @@
+import { StyleSheet } from 'react-native';
+
+import { fonts, radius, space, type Tone } from '~common/theme';
+
+import { Block } from './Block';
+import { Text } from './Text';
+
+const fontSizes = { row: 30, tile: 42, hero: 48 };
+
+interface BigNumberProps {
+  /** Already formatted, such as "£67.94" or "−0.5". */
+  value: string;
+  unit?: string;
+  size?: keyof typeof fontSizes;
+  tone?: Tone;
+  /** Sets the number on a filled block. */
+  alarm?: 'warning' | 'urgent';
+}
+
+export function BigNumber({ value, unit, size = 'tile', tone = 'info', alarm }: BigNumberProps) {
+  const [whole, fraction] = value.split('.');
+  const fontSize = fontSizes[size];
+  const part = (scale: number, fontFamily: string = fonts.bold) => ({
+    tone,
+    maxFontSizeMultiplier: 1.2,
+    style: { fontFamily, fontSize: fontSize * scale, lineHeight: fontSize * 1.15 },
+  });
+
+  const number = (
+    <Text {...part(1)} numberOfLines={1} adjustsFontSizeToFit>
+      {whole}
+      {fraction !== undefined && <Text {...part(0.55)}>.{fraction}</Text>}
+      {unit !== undefined && <Text {...part(0.42, fonts.regular)}> {unit}</Text>}
+    </Text>
+  );
+
+  return alarm ? (
+    <Block fill={alarm} style={styles.block}>
+      {number}
+    </Block>
+  ) : (
+    number
+  );
+}
+
+const styles = StyleSheet.create({
+  block: { borderRadius: radius.panel, paddingHorizontal: space.l, paddingVertical: space.s },
+});
