@@ -1,0 +1,3 @@
+import type { ScreenDefinition } from '../ScreenDefinition';
+
+export const alertsScreens: ScreenDefinition[] = [];
