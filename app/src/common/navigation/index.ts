@@ -12,6 +12,7 @@ export type ScreenParams = {
   ApplianceEdit: { applianceId?: string } | undefined;
   AppliancePause: { applianceId: string };
   Tariff: { firstRun?: boolean } | undefined;
+  TariffEdit: { validFrom: string };
   Sites: undefined;
   SiteEdit: { siteId?: string } | undefined;
   FeedKeys: undefined;

@@ -21,14 +21,13 @@ export const tariffRoutes = [
     path: '/sites/:id/tariff',
     summary: 'Set the tariff from a date, by default today',
     access: onSite('configure'),
+    query: form({ replaces: dateField('start date of the tariff to replace') }),
     body: tariffForm,
     answer: tariffSchema,
-    handle: ({ services, caller: { siteId, timezone }, body }) =>
-      saveTariff(services, {
-        siteId,
-        ...body,
-        validFrom: body.validFrom ?? localDate(services.clock.now(), timezone),
-      }),
+    handle({ services, caller: { siteId, timezone }, query, body }) {
+      const validFrom = body.validFrom ?? localDate(services.clock.now(), timezone);
+      return saveTariff(services, { siteId, ...body, validFrom }, query.replaces);
+    },
   }),
   route({
     method: 'delete',

@@ -25,10 +25,18 @@ export async function tariffsOf({ database }: Services, siteId: string): Promise
   return row?.tariffs ?? [];
 }
 
-/** A tariff with the same start date is replaced, which is how a mistake is corrected. */
-export async function saveTariff({ database }: Services, tariff: Tariff): Promise<Tariff> {
+/** Replaces any tariff with the same start date, and the one that starts on `replaces`. */
+export async function saveTariff(
+  { database }: Services,
+  tariff: Tariff,
+  replaces: LocalDate | null = null,
+): Promise<Tariff> {
   await database.query(
-    `INSERT INTO tariffs (site_id, valid_from, unit_rate_pence, standing_charge_pence_per_day,
+    `WITH moved AS (
+       DELETE FROM tariffs
+       WHERE site_id = $siteId AND valid_from = $replaces AND valid_from <> $validFrom
+     )
+     INSERT INTO tariffs (site_id, valid_from, unit_rate_pence, standing_charge_pence_per_day,
                           vat_percent, night_rate_pence, night_start, night_end, levy_pence)
      VALUES ($siteId, $validFrom, $unitRatePence, $standingChargePencePerDay,
              $vatPercent, $nightRatePence, $nightStart, $nightEnd, $levyPence)
@@ -36,7 +44,7 @@ export async function saveTariff({ database }: Services, tariff: Tariff): Promis
      SET unit_rate_pence = $unitRatePence, standing_charge_pence_per_day = $standingChargePencePerDay,
          vat_percent = $vatPercent, night_rate_pence = $nightRatePence,
          night_start = $nightStart, night_end = $nightEnd, levy_pence = $levyPence`,
-    tariff,
+    { ...tariff, replaces },
   );
   return tariff;
 }

@@ -1,0 +1,3 @@
+export * from './ApplianceForm';
+export * from './PauseForm';
+export * from './PauseInForce';

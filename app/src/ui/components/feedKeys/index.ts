@@ -1,0 +1,3 @@
+export * from './FeedKeyRow';
+export * from './MakeFeedKeyCard';
+export * from './NewFeedKey';

@@ -1,0 +1,3 @@
+export * from './NewTariff';
+export * from './TariffCorrection';
+export * from './TariffHistory';
