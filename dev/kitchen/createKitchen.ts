@@ -22,6 +22,9 @@ export interface Kitchen {
   readingsUntil(to: number, reportEvery?: number): SentReading[];
 }
 
+export const oldestFirst = (a: SentReading, b: SentReading): number =>
+  Number(a.ts > b.ts) - Number(a.ts < b.ts);
+
 export function createKitchen(plan: KitchenPlan): Kitchen {
   const { units, startAt, seed = 1, timezone = DEFAULT_TIMEZONE, faults = [] } = plan;
   const running = units.map((unit) => ({
@@ -32,6 +35,6 @@ export function createKitchen(plan: KitchenPlan): Kitchen {
     readingsUntil: (to, reportEvery = MINUTE) =>
       running
         .flatMap(({ carryOn, isAffected }) => carryOn(to, reportEvery, faults.filter(isAffected)))
-        .sort((a, b) => Number(a.ts > b.ts) - Number(a.ts < b.ts)),
+        .sort(oldestFirst),
   };
 }

@@ -1,6 +1,10 @@
+import { aborted } from 'node:util';
+
 import { z } from 'zod';
 
 import { isoTime } from '@pennyfrost/domain/time';
+
+import { PlainError, runCommand } from '~dev/command';
 
 import { startStandIn } from './startStandIn';
 
@@ -9,18 +13,15 @@ const settingsSchema = z.object({
   START_AT: z.coerce.date().optional(),
 });
 
-async function main() {
-  const { PORT, START_AT } = settingsSchema.parse(process.env);
-  const standIn = await startStandIn({ port: PORT, startAt: START_AT?.getTime() });
+runCommand(async (stopped) => {
+  const { data: settings } = settingsSchema.safeParse(process.env);
+  if (!settings) throw new PlainError('PORT must be a number, and START_AT an ISO 8601 time.');
+  const standIn = await startStandIn({
+    port: settings.PORT,
+    startAt: settings.START_AT?.getTime(),
+  });
   console.log(`Stand-in listening on ${standIn.url}, its clock at ${isoTime(standIn.clock.now())}`);
 
-  await new Promise((stop) =>
-    ['SIGINT', 'SIGTERM', 'SIGHUP'].map((name) => process.on(name, stop)),
-  );
+  await aborted(stopped, standIn);
   await standIn.stop();
-}
-
-main().catch((error: unknown) => {
-  console.error(`The stand-in stopped: ${String(error)}`);
-  process.exit(1);
 });

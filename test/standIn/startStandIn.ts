@@ -16,7 +16,17 @@ import { testRoutes } from './routes';
 
 const WEB_ROOT = resolve(__dirname, '../../app/dist/web');
 
+export const NO_RATE_LIMITS: Services['rateLimits'] = { spend: async () => undefined };
+
+async function quickThrowaway() {
+  const throwaway = await createThrowawayDatabase();
+  await administer(throwaway.url, `ALTER DATABASE ${throwaway.name} SET synchronous_commit = off`);
+  return throwaway;
+}
+
 interface StandInOptions {
+  /** A database to use and leave, in place of a throwaway one. */
+  databaseUrl?: string;
   startAt?: number;
   port?: number;
   /** Settings, named as the production server reads them. */
@@ -27,7 +37,8 @@ interface StandInOptions {
 
 /** The real server on loopback, with a manual clock, an outbox and a database of its own. */
 export async function startStandIn(options: StandInOptions = {}) {
-  const { startAt = Date.now(), port = 0, settings, replace } = options;
+  const { startAt = Date.now(), port = 0, databaseUrl, settings, replace } = options;
+  const store = databaseUrl ? { url: databaseUrl, drop: undefined } : await quickThrowaway();
 
   // The app needs its own address, which is known only once the port is taken.
   let serve: (app: RequestListener) => void = () => undefined;
@@ -40,16 +51,14 @@ export async function startStandIn(options: StandInOptions = {}) {
   // Passkeys need a name rather than an IP address.
   const publicUrl = `http://localhost:${listener.port}`;
 
-  const throwaway = await createThrowawayDatabase();
-  await administer(throwaway.url, `ALTER DATABASE ${throwaway.name} SET synchronous_commit = off`);
   const { outbox, mailer, push } = createOutbox();
   const clock = createManualClock(startAt);
   const usual: Services = {
-    database: connectDatabase(throwaway.url),
+    database: connectDatabase(store.url),
     clock,
     mailer,
     push,
-    rateLimits: { spend: async () => undefined },
+    rateLimits: NO_RATE_LIMITS,
     log: createLog('warn'),
     options: readServerOptions({
       TOKEN_SECRET: randomSecret(),
@@ -67,7 +76,7 @@ export async function startStandIn(options: StandInOptions = {}) {
   return {
     url: `http://127.0.0.1:${listener.port}`,
     publicUrl,
-    databaseUrl: throwaway.url,
+    databaseUrl: store.url,
     app,
     services,
     clock,
@@ -78,7 +87,7 @@ export async function startStandIn(options: StandInOptions = {}) {
     async stop() {
       await listener.close();
       await services.database.close();
-      await throwaway.drop();
+      await store.drop?.();
     },
   };
 }

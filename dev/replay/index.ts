@@ -1,0 +1,3 @@
+export * from './playReadings';
+export * from './readRecording';
+export * from './replay';
