@@ -4,6 +4,7 @@ import { api } from '~common/api';
 import { clockSlice } from '~features/Clock';
 import { currentSiteSlice } from '~features/CurrentSite';
 import { offlineSlice } from '~features/Offline';
+import { passkeyOfferSlice } from '~features/Passkeys';
 import { pushSlice } from '~features/Push';
 import { sessionEnded, sessionSlice } from '~features/Session';
 import { usageSlice } from '~features/Usage';
@@ -13,6 +14,7 @@ const slices = combineSlices(
   clockSlice,
   currentSiteSlice,
   offlineSlice,
+  passkeyOfferSlice,
   pushSlice,
   sessionSlice,
   usageSlice,

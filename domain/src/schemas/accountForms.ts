@@ -8,7 +8,7 @@ import { choiceField, nameField, typedText } from './textFields';
 const MAX_EMAIL_LENGTH = 254;
 const NOT_AN_ADDRESS = 'Enter an e-mail address such as sam@example.com.';
 
-const emailField = () =>
+export const emailField = () =>
   typedText('e-mail address', (text) => text.toLowerCase())
     .required('Enter an e-mail address.')
     .max(MAX_EMAIL_LENGTH, NOT_AN_ADDRESS)
@@ -19,12 +19,12 @@ const emailField = () =>
 export const emailForm = form({ email: emailField() });
 export type EmailForm = InferType<typeof emailForm>;
 
-export const codeForm = form({
-  email: emailField(),
-  code: typedText('code', (text) => text.normalize('NFKC').replace(/[\s-]/g, ''))
+export const codeField = () =>
+  typedText('code', (text) => text.normalize('NFKC').replace(/[\s-]/g, ''))
     .required('Enter the code from the e-mail.')
-    .matches(/^\d{6}$/, { message: 'The code has six digits.', excludeEmptyString: true }),
-});
+    .matches(/^\d{6}$/, { message: 'The code has six digits.', excludeEmptyString: true });
+
+export const codeForm = form({ email: emailField(), code: codeField() });
 export type CodeForm = InferType<typeof codeForm>;
 
 export const organisationForm = form({

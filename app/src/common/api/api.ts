@@ -33,6 +33,7 @@ export const api = createApi({
   tagTypes: [
     'Alerts',
     'Appliances',
+    'Devices',
     'FeedKeys',
     'Insights',
     'Live',

@@ -1,15 +1,16 @@
 import { z } from 'zod';
 
 import { pushTokenSchema, tokensSchema } from '@pennyfrost/domain/api';
-import { codeForm, emailForm } from '@pennyfrost/domain/schemas';
+import { emailForm } from '@pennyfrost/domain/schemas';
 
 import { deviceName } from '~server/common/deviceName';
 import { anyone, signedOut } from '~server/common/guards';
 import { route } from '~server/common/http';
 import { clientKey } from '~server/common/rateLimit';
 
-import { sendCode, spendCode } from './codes';
+import { sendCode } from './codes';
 import { LIMITS } from './limits';
+import { proofForm, proveAddress } from './proof';
 import { renewSession } from './renewSession';
 import { endSession, startSession } from './sessions';
 import { handOver, presentedToken, takeBack } from './transport';
@@ -37,13 +38,13 @@ export const authRoutes = [
     path: '/auth/verify',
     summary: 'Sign in with a code or a passkey',
     access: anyone,
-    body: codeForm,
+    body: proofForm,
     answer: tokensSchema,
     async handle(call) {
       const { services, request, body } = call;
       await services.rateLimits.spend(LIMITS.proofsPerClient, clientKey(request));
-      await spendCode(services, body);
-      return handOver(call, await startSession(services, body.email, deviceName(request)));
+      const email = await proveAddress(services, body);
+      return handOver(call, await startSession(services, email, deviceName(request)));
     },
   }),
   route({

@@ -1,8 +1,9 @@
-import { siteSchema, type Me } from '@pennyfrost/domain/api';
+import type { Me } from '@pennyfrost/domain/api';
 
 import type { Person } from '~server/common/guards';
 import type { Services } from '~server/common/services';
 import { presentOrganisation } from '~server/features/Organisations';
+import { presentSite } from '~server/features/Sites';
 
 export async function describeMe(
   { database, push }: Services,
@@ -27,7 +28,7 @@ export async function describeMe(
           id,
           role,
           organisation: presentOrganisation(organisation),
-          sites: sites.filter((site) => site.orgId === orgId).map((site) => siteSchema.parse(site)),
+          sites: sites.filter((site) => site.orgId === orgId).map(presentSite),
         })),
     ),
     pushAvailable: push !== null,

@@ -1,18 +1,19 @@
-import { siteSchema, type NewOrganisation } from '@pennyfrost/domain/api';
+import type { NewOrganisation } from '@pennyfrost/domain/api';
 import type { OrganisationForm } from '@pennyfrost/domain/schemas';
-import { DEFAULT_TIMEZONE } from '@pennyfrost/domain/time';
 
 import type { Person } from '~server/common/guards';
 import type { Services } from '~server/common/services';
+import { createSite } from '~server/features/Sites';
 
 import { presentOrganisation } from './presentOrganisation';
 
 export function createOrganisation(
-  { database, clock }: Services,
+  services: Services,
   { userId, email }: Person,
   { name, siteName, timezone }: OrganisationForm,
 ): Promise<NewOrganisation> {
-  const { Membership, Organisation, Site } = database.models;
+  const { database, clock } = services;
+  const { Membership, Organisation } = database.models;
   const createdAt = new Date(clock.now());
 
   return database.transaction(async (transaction) => {
@@ -22,10 +23,7 @@ export function createOrganisation(
       { orgId, userId, email, role: 'owner', status: 'active', createdAt },
       { transaction },
     );
-    const site = await Site.create(
-      { orgId, name: siteName, timezone: timezone ?? DEFAULT_TIMEZONE, createdAt },
-      { transaction },
-    );
-    return { organisation: presentOrganisation(organisation), site: siteSchema.parse(site) };
+    const site = await createSite(services, orgId, { name: siteName, timezone }, transaction);
+    return { organisation: presentOrganisation(organisation), site };
   });
 }

@@ -1,3 +1,2 @@
-import type { Route } from '~server/common/http';
-
-export const passkeyRoutes: Route[] = [];
+export * from './routes';
+export { provePasskey } from './signingIn';

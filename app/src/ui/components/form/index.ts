@@ -1,5 +1,6 @@
 export * from './ChoiceField';
 export * from './DateField';
+export * from './EmailField';
 export * from './FieldRow';
 export * from './Form';
 export * from './FormActions';

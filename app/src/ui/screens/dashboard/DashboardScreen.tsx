@@ -3,6 +3,7 @@ import { MINUTE } from '@pennyfrost/domain/time';
 import { useKeptStatus, useKeptUsage } from '~features/Offline';
 import { usePeriod } from '~features/Usage';
 import { PeriodTabs, QueryState, Screen } from '~ui/components';
+import { PasskeyOffer } from '~ui/components/accounts';
 import {
   CostPanel,
   CostRanking,
@@ -28,6 +29,7 @@ export function DashboardScreen() {
     <Screen queries={[usage, trend, status]}>
       {staleSince !== undefined && <OfflineBanner since={staleSince} />}
       {status.currentData && <StatusBanners status={status.currentData} />}
+      <PasskeyOffer />
       <PeriodTabs />
       <QueryState query={usage}>
         {(figures) => (

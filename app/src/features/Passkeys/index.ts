@@ -1,0 +1,3 @@
+export * from './askDevice';
+export * from './endpoints';
+export * from './slice';

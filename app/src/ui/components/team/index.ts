@@ -1,0 +1,2 @@
+export * from './RoleRows';
+export * from './TeamGroups';
