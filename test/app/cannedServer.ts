@@ -4,6 +4,11 @@ class Failure {
   constructor(status, body) {
     Object.assign(this, { status, body });
   }
+
+  toError(config, headers) {
+    const response = this.status && { status: this.status, data: this.body, headers, config };
+    return new AxiosError('The request failed', undefined, config, undefined, response);
+  }
 }
 
 /** An answer that refuses the request, in the API's error shape. */
@@ -34,10 +39,8 @@ export function serveCanned(routes) {
     const canned = route in routes ? routes[route] : refuse(404, 'not_found', `No ${route}`);
     const answer = await (typeof canned === 'function' ? canned(request) : canned);
     const headers = { date: new Date().toUTCString() };
-    if (!(answer instanceof Failure)) return { status: 200, data: answer ?? '', headers, config };
-
-    const response = answer.status && { status: answer.status, data: answer.body, headers, config };
-    throw new AxiosError('The request failed', undefined, config, undefined, response);
+    if (answer instanceof Failure) throw answer.toError(config, headers);
+    return { status: 200, data: answer ?? '', headers, config };
   };
 
   return {

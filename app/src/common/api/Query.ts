@@ -2,6 +2,7 @@
 export interface Query<Data = unknown> {
   currentData?: Data;
   error?: unknown;
+  fulfilledTimeStamp?: number;
   isFetching: boolean;
   isUninitialized: boolean;
   refetch: () => unknown;

@@ -1,1 +1,2 @@
 export * from './saga';
+export * from './selectors';

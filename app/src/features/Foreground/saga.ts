@@ -30,8 +30,3 @@ export function* foregroundSaga() {
     yield* put(action);
   });
 }
-
-export const foregrounded = onFocus;
-export const reconnected = onOnline;
-export const selectIsOnline = (state: { api: ReturnType<typeof api.reducer> }) =>
-  state.api.config.online;

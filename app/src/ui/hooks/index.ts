@@ -6,4 +6,5 @@ export * from './useScreen';
 export * from './useServices';
 export * from './useSiteTime';
 export * from './useSnooze';
+export * from './useStayAwake';
 export * from './useTask';

@@ -1,5 +1,6 @@
 export * from './BottomCardLayout';
 export * from './Columns';
+export * from './Facts';
 export * from './Group';
 export * from './HeaderLayout';
 export * from './Panel';

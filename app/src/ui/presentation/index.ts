@@ -7,6 +7,7 @@ export * from './Icon';
 export * from './IconText';
 export * from './Logo';
 export * from './MeterBar';
+export * from './SafeBand';
 export * from './SeverityTag';
 export * from './Spinner';
 export * from './Surface';

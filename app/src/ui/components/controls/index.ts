@@ -1,3 +1,4 @@
+export * from './FilterBox';
 export * from './IconButton';
 export * from './PeriodTabs';
 export * from './Pill';

@@ -8,7 +8,7 @@ import { useGo } from '~ui/hooks';
 import { Panel, Row } from '~ui/layouts';
 import { BigNumber, Text } from '~ui/presentation';
 
-import { CostCaveat } from './CostCaveat';
+import { CostCaveat } from '../costs';
 import { CostOutlook } from './CostOutlook';
 import { DailyBars } from './DailyBars';
 

@@ -1,27 +1,34 @@
 import type { ApplianceUsage, SiteUsage } from '@pennyfrost/domain/api';
-import { formatKwh, formatPounds } from '@pennyfrost/domain/format';
+import { formatPounds } from '@pennyfrost/domain/format';
 import { StyleSheet, View } from 'react-native';
 
 import { space } from '~common/theme';
 import { t } from '~common/translations';
-import { isPartlyCovered } from '~features/Usage';
 import { Pill } from '~ui/components';
 import { useGo } from '~ui/hooks';
 import { Panel, Row, Stack, useLayout } from '~ui/layouts';
 import { MeterBar, Text, Touchable } from '~ui/presentation';
 
+import { describeEnergy, type Energy } from '../costs';
+
 type Spend = Pick<ApplianceUsage, 'kwh' | 'costPence'>;
-type RankProps = Spend & { name: string; dearest: number; hasPlug?: boolean; coverage?: number };
+type RankProps = Spend & Energy & { name: string; dearest: number };
 
 const sizeOf = ({ costPence, kwh }: Spend) => costPence ?? kwh ?? 0;
 
-function Rank({ name, dearest, hasPlug, coverage = 1, kwh, costPence }: RankProps) {
+function Rank({ name, dearest, ...spend }: RankProps) {
+  const { kwh, costPence } = spend;
   const quiet = (text: string) => (
     <Text variant="caption" tone="muted">
       {text}
     </Text>
   );
-  const energy = formatKwh(kwh ?? 0);
+  const cost =
+    costPence === null ? (
+      quiet(t('common.setTariff'))
+    ) : (
+      <Text variant="heading">{formatPounds(costPence)}</Text>
+    );
 
   return (
     <Stack gap="xs" style={styles.rank}>
@@ -29,24 +36,12 @@ function Rank({ name, dearest, hasPlug, coverage = 1, kwh, costPence }: RankProp
         <Text numberOfLines={2} style={styles.name}>
           {name}
         </Text>
-        {kwh === null ? (
-          quiet(t(hasPlug ? 'common.noData' : 'common.noPlug'))
-        ) : (
-          <Row gap="m">
-            {quiet(
-              isPartlyCovered({ coverage })
-                ? t('dashboard.ranking.partial', { kwh: energy })
-                : energy,
-            )}
-            {costPence === null ? (
-              quiet(t('common.setTariff'))
-            ) : (
-              <Text variant="heading">{formatPounds(costPence)}</Text>
-            )}
-          </Row>
-        )}
+        <Row gap="m">
+          {quiet(describeEnergy(spend))}
+          {kwh !== null && cost}
+        </Row>
       </Row>
-      <MeterBar share={dearest ? sizeOf({ kwh, costPence }) / dearest : 0} />
+      <MeterBar share={dearest ? sizeOf(spend) / dearest : 0} />
     </Stack>
   );
 }

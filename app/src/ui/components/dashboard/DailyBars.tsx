@@ -4,14 +4,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { colours, textVariants } from '~common/theme';
 import { t } from '~common/translations';
+import { valueTicks } from '~features/Charts';
 import { Row, Stack } from '~ui/layouts';
 import { Divider, Text } from '~ui/presentation';
 
-import { axisTop } from './axisTop';
-
 const plotHeight = 76;
 const labelHeight = textVariants.tiny.lineHeight;
-const gridLines = [1, 0.5, 0];
 const axisText = { variant: 'tiny', tone: 'muted', allowFontScaling: false } as const;
 
 /** Each day's cost, or its energy until there is a tariff. The latest day is lit. */
@@ -22,7 +20,8 @@ export function DailyBars({ days }: Pick<SiteUsage, 'days'>) {
     date,
     value: kwh > 0 ? (costPence ?? kwh) : 0,
   }));
-  const top = axisTop(Math.max(...bars.map((bar) => bar.value)));
+  const gridLines = valueTicks(0, Math.max(...bars.map((bar) => bar.value)), 3).reverse();
+  const top = Math.max(...gridLines);
   const isWeek = bars.length <= 7;
   const labelled = isWeek ? bars : bars.filter((_, at) => at % 15 === 0 || at === bars.length - 1);
   const spoken = bars.map(
@@ -38,17 +37,17 @@ export function DailyBars({ days }: Pick<SiteUsage, 'days'>) {
       align="flex-start"
     >
       <Stack justify="space-between" align="flex-end" style={styles.axis}>
-        {gridLines.map((share) => (
-          <Text key={share} {...axisText}>
-            {bars.length > 0 && format(top * share).replace(/\.0+\b/, '')}
+        {gridLines.map((level) => (
+          <Text key={level} {...axisText}>
+            {bars.length > 0 && format(level).replace(/\.0+\b/, '')}
           </Text>
         ))}
       </Stack>
       <Stack gap="xs" grow>
         <Row align="flex-end" style={[styles.plot, { gap: isWeek ? 8 : 2 }]}>
           <Stack justify="space-between" style={StyleSheet.absoluteFill}>
-            {gridLines.map((share) => (
-              <Divider key={share} />
+            {gridLines.map((level) => (
+              <Divider key={level} />
             ))}
           </Stack>
           {bars.map(({ date, value }, at) => (

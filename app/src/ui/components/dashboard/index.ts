@@ -2,6 +2,5 @@ export * from './CostPanel';
 export * from './CostRanking';
 export * from './FirstAppliance';
 export * from './LastChecked';
-export * from './OfflineBanner';
 export * from './Shortcuts';
 export * from './StatusBanners';

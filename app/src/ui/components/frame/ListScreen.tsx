@@ -14,7 +14,7 @@ interface ListScreenProps<Item> extends ScreenProps {
   items: readonly Item[] | undefined;
   keyOf: (item: Item) => string;
   renderItem: (item: Item, index: number) => ReactElement;
-  empty: ReactElement;
+  empty?: ReactElement;
   footer?: ReactNode;
   /** Makes a grid with as many columns as fit at this width, and at least `minColumns`. */
   columnWidth?: number;

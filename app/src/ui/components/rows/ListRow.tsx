@@ -1,9 +1,9 @@
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 
 import { colours, space, type Tone } from '~common/theme';
 import { Row, Stack } from '~ui/layouts';
-import { Icon, Spinner, Text, Touchable, type IconName } from '~ui/presentation';
+import { Icon, Spinner, Surface, Text, Touchable, type IconName } from '~ui/presentation';
 
 export interface ListRowProps extends AccessibilityProps {
   label: string;
@@ -22,11 +22,12 @@ export interface ListRowProps extends AccessibilityProps {
 export function ListRow(props: ListRowProps) {
   const { label, detail, detailTone, icon, value, trailing, onPress, danger, busy, ...aria } =
     props;
+  const inPanel = use(Surface) !== 'paper';
   const chevron = onPress && !danger && <Icon name="chevron-right" tone="muted" />;
   const end = trailing === undefined ? chevron : trailing;
 
   const content = (
-    <Row gap="m" style={styles.row}>
+    <Row gap="m" style={[styles.row, inPanel && styles.inPanel]}>
       {icon && <Icon name={icon} size={24} tone={danger ? 'urgent' : 'info'} />}
       <Stack gap="none" grow>
         <Text tone={danger ? 'urgent' : 'main'}>{label}</Text>
@@ -64,5 +65,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.l,
     paddingVertical: 10,
   },
+  inPanel: { borderTopColor: colours.track, paddingHorizontal: 0 },
   value: { maxWidth: '50%' },
 });

@@ -2,14 +2,13 @@ import { MINUTE } from '@pennyfrost/domain/time';
 
 import { useKeptStatus, useKeptUsage } from '~features/Offline';
 import { usePeriod } from '~features/Usage';
-import { PeriodTabs, QueryState, Screen } from '~ui/components';
+import { OfflineBanner, PeriodTabs, QueryState, Screen } from '~ui/components';
 import { PasskeyOffer } from '~ui/components/accounts';
 import {
   CostPanel,
   CostRanking,
   FirstAppliance,
   LastChecked,
-  OfflineBanner,
   Shortcuts,
   StatusBanners,
 } from '~ui/components/dashboard';

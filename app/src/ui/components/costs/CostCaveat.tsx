@@ -4,8 +4,12 @@ import { t } from '~common/translations';
 import { isPartlyCovered } from '~features/Usage';
 import { ChangeText, IconText } from '~ui/presentation';
 
-/** How the total compares with the period before or, with data missing, why it cannot. */
-export function CostCaveat({ usage }: { usage: SiteUsage }) {
+interface CostCaveatProps {
+  usage: Pick<SiteUsage, 'changePct' | 'coverage' | 'estimated' | 'period'>;
+}
+
+/** How a total compares with the period before or, with data missing, why it cannot. */
+export function CostCaveat({ usage }: CostCaveatProps) {
   const { changePct, coverage, estimated, period } = usage;
   const isPartial = isPartlyCovered(usage);
   const percent = Math.max(1, Math.floor(coverage * 100));

@@ -1,0 +1,4 @@
+export * from './endpoints';
+export * from './timeTicks';
+export * from './traces';
+export * from './valueTicks';

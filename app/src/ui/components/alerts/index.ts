@@ -1,0 +1,4 @@
+export * from './AcknowledgeCard';
+export * from './AlertCard';
+export * from './MoreAlerts';
+export * from './NotRestarted';

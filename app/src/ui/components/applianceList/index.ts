@@ -1,0 +1,2 @@
+export * from './ApplianceRow';
+export * from './ListTools';

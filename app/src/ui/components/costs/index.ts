@@ -1,0 +1,3 @@
+export * from './CostCaveat';
+export * from './CostFigure';
+export * from './wording';

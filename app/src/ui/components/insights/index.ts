@@ -1,0 +1,2 @@
+export * from './FindingCard';
+export * from './SiteGlanceRow';

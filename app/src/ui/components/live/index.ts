@@ -1,0 +1,3 @@
+export * from './LiveFacts';
+export * from './LiveTemperature';
+export * from './LiveTile';
