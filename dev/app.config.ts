@@ -1,1 +1,4 @@
-export { default } from '../app/app.config.ts';
+// Expo compiles only this file, so importing another TypeScript file needs the hook.
+import 'tsx/cjs';
+
+export { default } from '../app/app.config';
