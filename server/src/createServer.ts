@@ -7,7 +7,7 @@ import { alertRoutes } from './features/Alerts';
 import { applianceRoutes } from './features/Appliances';
 import { authJobs, authRoutes } from './features/Auth';
 import { feedKeyRoutes } from './features/FeedKeys';
-import { feedJobs, feedRoutes } from './features/Feeds';
+import { feedRoutes } from './features/Feeds';
 import { healthJobs, healthRoutes } from './features/Health';
 import { insightRoutes } from './features/Insights';
 import { liveRoutes } from './features/Live';
@@ -15,7 +15,7 @@ import { meRoutes } from './features/Me';
 import { notificationJobs, notificationRoutes } from './features/Notifications';
 import { organisationRoutes } from './features/Organisations';
 import { passkeyRoutes } from './features/Passkeys';
-import { readingJobs, readingRoutes } from './features/Readings';
+import { readingJobs } from './features/Readings';
 import { reportRoutes } from './features/Reports';
 import { rollUpJobs } from './features/RollUps';
 import { sensorRoutes } from './features/Sensors';
@@ -26,7 +26,6 @@ import { usageRoutes } from './features/Usage';
 
 /** The busiest come first, since Express tries them in order. */
 export const ROUTES: Route[] = [
-  ...readingRoutes,
   ...feedRoutes,
   ...liveRoutes,
   ...alertRoutes,
@@ -53,7 +52,6 @@ export const JOBS: Job[] = [
   ...healthJobs,
   ...notificationJobs,
   ...readingJobs,
-  ...feedJobs,
   ...authJobs,
 ];
 

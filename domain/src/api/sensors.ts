@@ -24,13 +24,15 @@ export type Sensor = z.infer<typeof sensorSchema>;
 export const sensorListSchema = z.object({ sensors: z.array(sensorSchema) });
 export type SensorList = z.infer<typeof sensorListSchema>;
 
+export const LONGEST_INTERVAL = 2 * DAY;
+
 const INTERVAL_FAULT = 'The interval must be a whole number of seconds, from 10 seconds to 2 days.';
 
 export const sensorChangeSchema = z.object({
   intervalSeconds: z
     .int(INTERVAL_FAULT)
     .min(10, INTERVAL_FAULT)
-    .max((2 * DAY) / SECOND, INTERVAL_FAULT)
+    .max(LONGEST_INTERVAL / SECOND, INTERVAL_FAULT)
     .nullish()
     .describe("Null goes back to the family's usual interval"),
   inverted: z

@@ -1,4 +1,3 @@
-import type { SensorKind } from '../readings';
 import { DAY, HOUR, MINUTE, SECOND } from '../time';
 
 export const FAMILIES = [
@@ -8,6 +7,8 @@ export const FAMILIES = [
   'shelly_gen1_battery',
   'shelly_gen2',
   'shelly_gen2_battery',
+  'shelly_gen2_probe',
+  'shelly_gen2_input',
   'dragino',
   'dragino_lds02',
   'dragino_lds03a',
@@ -28,6 +29,9 @@ const PROFILES: Record<Family, { name: string; interval: number }> = {
   shelly_gen1_battery: { name: 'Shelly Gen1 on battery', interval: 12 * HOUR },
   shelly_gen2: { name: 'Shelly Gen2 or later', interval: MINUTE },
   shelly_gen2_battery: { name: 'Shelly H&T', interval: 2 * HOUR },
+  // These two speak only on a change, so their intervals are an allowance rather than a setting.
+  shelly_gen2_probe: { name: 'Shelly add-on probe', interval: HOUR },
+  shelly_gen2_input: { name: 'Shelly input', interval: DAY },
   dragino: { name: 'Dragino', interval: 20 * MINUTE },
   dragino_lds02: { name: 'Dragino LDS02', interval: DAY },
   dragino_lds03a: { name: 'Dragino LDS03A', interval: 2 * HOUR },
@@ -44,8 +48,3 @@ export const familyName = (family: Family): string => PROFILES[family].name;
 /** A sensor with no family posts readings itself, and has no interval until an admin sets one. */
 export const usualIntervalSeconds = (family: Family | null): number | null =>
   family && PROFILES[family].interval / SECOND;
-
-export interface SensorName {
-  sensorId: string;
-  kind: SensorKind;
-}

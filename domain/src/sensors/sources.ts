@@ -1,4 +1,4 @@
-export const FEED_SOURCES = ['readings', 'mqtt', 'things-stack', 'chirpstack', 'monnit'] as const;
+export const FEED_SOURCES = ['mqtt', 'things-stack', 'chirpstack', 'monnit', 'readings'] as const;
 export type FeedSource = (typeof FEED_SOURCES)[number];
 
 export const feedPath = (source: FeedSource): string =>

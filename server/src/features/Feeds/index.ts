@@ -1,5 +1,1 @@
-import type { Route } from '~server/common/http';
-import type { Job } from '~server/common/jobs';
-
-export const feedRoutes: Route[] = [];
-export const feedJobs: Job[] = [];
+export { feedRoutes } from './routes';

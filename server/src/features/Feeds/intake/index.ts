@@ -1,0 +1,2 @@
+export { acceptMessages } from './acceptMessages';
+export { dateFrames } from './dateFrames';
