@@ -1,0 +1,4 @@
+export * from './condition';
+export * from './endpoints';
+export * from './forms';
+export * from './linkable';

@@ -1,0 +1,4 @@
+export * from './KeyStep';
+export * from './PasteStep';
+export * from './SourceStep';
+export * from './WatchStep';

@@ -1,0 +1,10 @@
+export * from './connect';
+export * from './DoorTest';
+export { FeedProblems } from './FeedProblems';
+export * from './SensorAppliance';
+export * from './SensorDetails';
+export * from './SensorGroups';
+export * from './SensorLinkRows';
+export * from './SensorReading';
+export * from './SensorReporting';
+export * from './useLiveSensors';
