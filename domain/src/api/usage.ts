@@ -4,10 +4,14 @@ import { PERIODS } from '../time';
 import { applianceSchema } from './appliances';
 import { date, id, measure, pence, time } from './fields';
 
+export const periodQuerySchema = z.object({
+  period: z.enum(PERIODS, `The period must be one of ${PERIODS.join(', ')}.`).default('yesterday'),
+});
+
 const spendSchema = z.object({ kwh: z.number(), costPence: pence });
 
 const coverage = z.number().min(0).max(1).describe('The share of the period that has power data');
-const changePct = measure.describe('Against the period before; null unless like for like');
+const changePct = measure.describe('Energy against the period before; null unless like for like');
 
 export const applianceUsageSchema = applianceSchema
   .pick({ id: true, name: true, type: true, minC: true, maxC: true })

@@ -12,6 +12,12 @@ export interface ReadingValues {
   batteryPct: number | null;
 }
 
+/** Some fields of one sensor's stored reading. Lists of these are always oldest first. */
+export type Sample<Field extends keyof CleanValues> = { ts: number } & Pick<CleanValues, Field>;
+
+/** Above this, a compressor is running. Fans and lights alone draw less. */
+export const IDLE_WATTS = 20;
+
 /** A reading as it is stored. `impossible` marks one whose value was thrown out. */
 export interface CleanValues extends ReadingValues {
   impossible: boolean;

@@ -2,6 +2,8 @@ import type { CleanValues, ReadingValues, SensorKind } from './reading';
 
 /** Probes report faults as temperatures such as 85, −127 and 327.67. */
 const POSSIBLE_CELSIUS = 60;
+/** More than any cold room draws, and less than the 65535 that meters send for "unknown". */
+const POSSIBLE_WATTS = 50_000;
 
 const NOTHING: CleanValues = {
   tempC: null,
@@ -29,7 +31,7 @@ export function usableValues(kind: SensorKind, sent: Partial<ReadingValues>): Cl
     case 'power': {
       // A plug that has just cut out may repeat its old wattage.
       const drawn = relayOn === false ? 0 : watts;
-      values.impossible = drawn !== null && drawn < 0;
+      values.impossible = drawn !== null && (drawn < 0 || drawn > POSSIBLE_WATTS);
       values.watts = values.impossible ? null : drawn;
       values.kwhTotal = kwhTotal !== null && kwhTotal >= 0 ? kwhTotal : null;
       values.volts = sent.volts ?? null;

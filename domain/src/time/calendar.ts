@@ -1,6 +1,6 @@
 import moment from 'moment-timezone';
 
-import { DAY } from './durations';
+import { DAY, MINUTE } from './durations';
 
 /** A date on a site's own calendar, as `YYYY-MM-DD`, which sorts as text. */
 export type LocalDate = string;
@@ -20,14 +20,33 @@ export const isoTime = (time: number | Date): string => new Date(time).toISOStri
 export const isLocalDate = (text: string): boolean =>
   moment.utc(text, DATE_PATTERN, true).isValid();
 
-export const localDate = (time: number, timezone: string): LocalDate =>
-  moment.tz(time, timezone).format(DATE_PATTERN);
+function zoneOf(timezone: string) {
+  const zone = moment.tz.zone(timezone);
+  if (!zone) throw new Error(`There is no timezone called ${timezone}`);
+  return zone;
+}
 
-export const dayStart = (date: LocalDate, timezone: string): number =>
-  moment.tz(date, DATE_PATTERN, timezone).valueOf();
+const utcDate = (time: number): LocalDate => isoTime(time).slice(0, DATE_PATTERN.length);
+
+/** What the site's clocks show at this time, counted like a time in UTC. */
+export const wallClock = (time: number, timezone: string): number =>
+  time - zoneOf(timezone).utcOffset(time) * MINUTE;
+
+export const localDate = (time: number, timezone: string): LocalDate =>
+  utcDate(wallClock(time, timezone));
+
+/** When the site's clocks show this long past midnight on this date. */
+export function localTime(date: LocalDate, pastMidnight: number, timezone: string): number {
+  const shown = Date.parse(date) + pastMidnight;
+  return shown + zoneOf(timezone).parse(shown) * MINUTE;
+}
+
+export const dayStart = (date: LocalDate, timezone: string): number => localTime(date, 0, timezone);
+
+export const dayEnd = (date: LocalDate, timezone: string): number => localTime(date, DAY, timezone);
 
 export const addDays = (date: LocalDate, days: number): LocalDate =>
-  isoTime(Date.parse(date) + days * DAY).slice(0, DATE_PATTERN.length);
+  utcDate(Date.parse(date) + days * DAY);
 
 export const dayCount = ({ from, to }: DateRange): number =>
   (Date.parse(to) - Date.parse(from)) / DAY + 1;

@@ -1,3 +1,4 @@
 export * from './calendar';
 export * from './durations';
 export * from './periods';
+export * from './spans';

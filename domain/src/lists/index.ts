@@ -1,0 +1,36 @@
+export const sumOf = <Item>(items: readonly Item[], size: (item: Item) => number): number =>
+  items.reduce((sum, item) => sum + size(item), 0);
+
+export const meanOf = <Item>(items: readonly Item[], size: (item: Item) => number): number =>
+  sumOf(items, size) / items.length;
+
+export function groupBy<Item, Key>(items: readonly Item[], keyOf: (item: Item) => Key) {
+  const groups = new Map<Key, Item[]>();
+  for (const item of items) {
+    const key = keyOf(item);
+    const group = groups.get(key);
+    if (group) group.push(item);
+    else groups.set(key, [item]);
+  }
+  return groups;
+}
+
+/** Deals items, in order, into batches no heavier than `most`. One that is heavier goes alone. */
+export function inBatches<Item>(
+  items: readonly Item[],
+  most: number,
+  weigh: (item: Item) => number = () => 1,
+): Item[][] {
+  const batches: Item[][] = [];
+  let room = -1;
+  for (const item of items) {
+    const weight = weigh(item);
+    if (weight > room) {
+      batches.push([]);
+      room = most;
+    }
+    batches.at(-1)?.push(item);
+    room -= weight;
+  }
+  return batches;
+}
