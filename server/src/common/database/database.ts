@@ -14,8 +14,8 @@ export interface Database {
     transaction?: Transaction,
   ): Promise<Row[]>;
   transaction<Result>(work: (transaction: Transaction) => Promise<Result>): Promise<Result>;
-  /** Waits for a named lock, shared by every server, and holds it until the transaction ends. */
-  lock(name: string, transaction: Transaction): Promise<void>;
+  /** Waits for named locks, shared by every server, and holds them until the transaction ends. */
+  lock(names: string | string[], transaction: Transaction): Promise<void>;
   close(): Promise<void>;
 }
 
@@ -43,10 +43,11 @@ export function connectDatabase(url: string): Database {
     models: defineModels(sequelize),
     query,
     transaction: (work) => sequelize.transaction(work),
-    async lock(name, transaction) {
+    async lock(names, transaction) {
+      // Always in one order, so that two takers never wait on each other.
       await query(
-        'SELECT pg_advisory_xact_lock(hashtextextended($name, 0))',
-        { name },
+        'SELECT count(pg_advisory_xact_lock(hashtextextended(name, 0))) FROM unnest($names::text[]) name',
+        { names: [...new Set([names].flat())].sort() },
         transaction,
       );
     },

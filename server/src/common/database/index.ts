@@ -1,3 +1,4 @@
 export * from './database';
+export * from './epochSql';
 export * from './migrate';
 export type * from './models';

@@ -9,6 +9,7 @@ import type { Services } from '~server/common/services';
 import { incomingReadingSchema, type IncomingReading } from './incomingReading';
 import type { ReadingRow } from './insertReadings';
 import { registerSensors } from './registerSensors';
+import { keptFrom } from './retention';
 import { storeReadings } from './storeReadings';
 import { timeFault } from './timeFault';
 
@@ -16,7 +17,7 @@ export const MAX_BATCH = 5000;
 
 const LINKED_ELSEWHERE = "sensorId is linked to an appliance at another site: use that site's key";
 
-const explain = ({ issues }: z.ZodError) =>
+export const explain = ({ issues }: z.ZodError) =>
   issues.map(({ path, message }) => [...path, message].join(' ')).join('; ');
 
 /** The one way in for readings. Each is judged alone, so a bad one costs its neighbours nothing. */
@@ -26,11 +27,12 @@ export async function acceptReadings(
   candidates: unknown[],
 ): Promise<FeedReceipt> {
   const now = services.clock.now();
+  const oldest = keptFrom(services);
   const valid = new Map<number, IncomingReading>();
   const rejected: FeedReceipt['rejected'] = [];
   candidates.forEach((candidate, index) => {
     const { data, error } = incomingReadingSchema.safeParse(candidate);
-    const reason = error ? explain(error) : timeFault(data.ts, now);
+    const reason = error ? explain(error) : timeFault(data.ts, now, oldest);
     if (reason) rejected.push({ index, reason });
     else if (data) valid.set(index, data);
   });

@@ -1,7 +1,8 @@
-export { acceptReadings, MAX_BATCH } from './acceptReadings';
-export type { IncomingReading } from './incomingReading';
+export { acceptReadings, explain, MAX_BATCH } from './acceptReadings';
+export { incomingReadingSchema, type IncomingReading } from './incomingReading';
 export { readingJobs } from './jobs';
 export { latestReadings, type LatestReading } from './latestReadings';
 export { markReadingsChanged } from './markReadingsChanged';
+export { neighbourSql, readSamples } from './readSamples';
 export { registerSensors } from './registerSensors';
-export { readingRoutes } from './routes';
+export { timeFault } from './timeFault';

@@ -30,9 +30,9 @@ const INSERT = `
   ), spans AS (
     SELECT min(ts), max(ts), $now::timestamptz, sensor_key FROM stored GROUP BY sensor_key
   ), unjudged AS (
-    INSERT INTO unjudged_spans (from_ts, to_ts, arrived_at, sensor_key) SELECT * FROM spans
+    INSERT INTO unjudged_spans (from_ts, to_ts, due_at, sensor_key) SELECT * FROM spans
   ), unrolled AS (
-    INSERT INTO unrolled_spans (from_ts, to_ts, arrived_at, sensor_key) SELECT * FROM spans
+    INSERT INTO unrolled_spans (from_ts, to_ts, due_at, sensor_key) SELECT * FROM spans
   )
   SELECT post, count(*)::int AS repeats FROM sent
   WHERE (SELECT count(*) FROM stored) < cardinality($keys::int[])

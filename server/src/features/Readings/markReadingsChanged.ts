@@ -9,8 +9,8 @@ export async function markReadingsChanged(
   transaction: Transaction,
 ): Promise<void> {
   await database.query(
-    `INSERT INTO unrolled_spans (from_ts, to_ts, arrived_at, sensor_key)
-     SELECT first, last, $now, key
+    `INSERT INTO unrolled_spans (from_ts, to_ts, due_at, sensor_key)
+     SELECT first, greatest(last, $now), $now, key
      FROM unnest($sensorKeys::int[]) key,
        LATERAL (SELECT min(ts) AS first, max(ts) AS last FROM readings WHERE sensor_key = key) span
      WHERE first IS NOT NULL`,

@@ -6,10 +6,12 @@ import { perServer, type Services } from '~server/common/services';
 
 const daysWithPartition = perServer(() => new Set<number>());
 
+export const partitionName = (time: number) => `readings_${moment.utc(time).format('YYYY_MM')}`;
+
 /** Made apart and then attached, since attaching does not block readers or other writers. */
 async function createMonth({ database }: Services, time: number): Promise<void> {
   const month = moment.utc(time).startOf('month');
-  const table = `readings_${month.format('YYYY_MM')}`;
+  const table = partitionName(time);
   const [from, to] = [month.toISOString(), month.add(1, 'month').toISOString()];
 
   await database.transaction(async (transaction) => {

@@ -1,3 +1,4 @@
-import type { Job } from '~server/common/jobs';
-
-export const rollUpJobs: Job[] = [];
+export { rollUpJobs, settleRollUps } from './jobs';
+export { readWiring } from './readWiring';
+export { rebuildRollUps } from './rebuildRollUps';
+export { tallyPieces } from './tallyPieces';

@@ -1,3 +1,3 @@
-import type { Route } from '~server/common/http';
-
-export const usageRoutes: Route[] = [];
+export { readSiteEnergy } from './readSiteEnergy';
+export { readUsage } from './readUsage';
+export { usageRoutes } from './routes';

@@ -11,6 +11,7 @@ CREATE TABLE sensors (
   family text,
   interval_seconds integer CHECK (interval_seconds > 0),
   inverted boolean NOT NULL DEFAULT false,
+  has_counter boolean NOT NULL DEFAULT false,
   UNIQUE (site_id, folded_id, kind)
 );
 CREATE INDEX ON sensors (org_id, folded_id);
@@ -62,12 +63,16 @@ CREATE FUNCTION delete_readings_of_sensors() RETURNS trigger LANGUAGE plpgsql AS
 CREATE TRIGGER readings_go_with_their_sensor AFTER DELETE ON sensors
   REFERENCING OLD TABLE AS removed EXECUTE FUNCTION delete_readings_of_sensors();
 
+-- Roll-ups from before these times are all that is left, and are never worked out again.
+CREATE TABLE reading_expiries (dropped_before timestamptz NOT NULL);
+
 -- Work left by new readings. Append-only, so that storing never waits on whoever is draining.
 CREATE TABLE unjudged_spans (
   from_ts timestamptz NOT NULL,
   to_ts timestamptz NOT NULL,
-  arrived_at timestamptz NOT NULL,
+  due_at timestamptz NOT NULL,
   sensor_key integer NOT NULL
 );
 CREATE TABLE unrolled_spans (LIKE unjudged_spans);
+CREATE INDEX ON unrolled_spans (sensor_key, from_ts);
 `;

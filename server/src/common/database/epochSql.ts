@@ -1,0 +1,7 @@
+/** SQL for a time as epoch milliseconds, which JSON carries far faster than text. */
+export const epochOf = (time: string) => `round(date_part('epoch', ${time}) * 1000)`;
+
+/** The same for a time that may be -infinity, which JSON cannot carry. */
+export const epochOrZero = (time: string) => epochOf(`greatest(${time}, 'epoch')`);
+
+export const timeOf = (epoch: string) => `(timestamptz 'epoch' + (${epoch}) * interval '1 ms')`;
