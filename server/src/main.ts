@@ -1,0 +1,3 @@
+import { runProduction } from './runProduction';
+
+runProduction(Date);
