@@ -67,7 +67,7 @@ export const standingCharge = (tariffs: Tariff[], dates: LocalDate[]): Charge =>
   chargeByTariff(
     tariffs,
     dates.map((date) => ({ date })),
-    (tariff, itsDays) => new Big(tariff.standingChargePencePerDay).times(itsDays.length),
+    (tariff, itsDays) => new Big(tariff.standingChargePencePerDay).times(itsDays.length * KWH),
   );
 
 /** What is shown for a charge: whole pence with VAT, or null until the site has a tariff. */
