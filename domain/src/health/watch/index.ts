@@ -1,0 +1,4 @@
+export * from './observe';
+export * from './watch';
+export { isMasking } from './door';
+export type { EndedExcursion } from './probe';

@@ -1,0 +1,3 @@
+export * from './alertNotices';
+export * from './outages';
+export * from './retries';
