@@ -2,3 +2,4 @@ export * from './business';
 export * from './client';
 export * from './readings';
 export * from './standIn';
+export * from './watching';

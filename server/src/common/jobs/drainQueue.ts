@@ -12,10 +12,15 @@ export async function drainQueue(services: Services, job: QueueJob, signal: Abor
   const rest = (span: number) => sleep(span, null, { signal }).catch(() => null);
   while (!signal.aborted) {
     try {
-      if (!(await job.run(services, services.clock.now()))) await rest(job.restMs);
+      const [worked] = await Promise.all([
+        job.run(services, services.clock.now()),
+        rest(job.leastMs ?? 0),
+      ]);
+      if (!worked) await rest(job.restMs);
     } catch (error) {
       services.log.error({ err: error, job: job.name }, 'Job failed');
       await rest(REST_AFTER_FAILURE);
     }
   }
+  await job.finish?.(services);
 }

@@ -12,14 +12,18 @@ export interface ScheduledJob extends Work {
 }
 
 /**
- * Drains a table of due work. Every server runs it, so each run takes a bounded share with
- * SKIP LOCKED, and is called again for as long as it finds any.
+ * Drains a table of due work. Every server runs it, so each run locks the share that it takes,
+ * and is called again for as long as it says that it found any.
  */
 export interface QueueJob extends Work {
   /** Selects the earliest time at which work is due, or null. */
   dueAtSql: string;
   /** How long to rest once the queue is empty. */
   restMs: number;
+  /** The least time from one run's start to the next, so that a trickle gathers into batches. */
+  leastMs?: number;
+  /** Waits for any work that its runs left under way. */
+  finish?(services: Services): Promise<unknown>;
 }
 
 export type Job = ScheduledJob | QueueJob;

@@ -1,3 +1,2 @@
-import type { Route } from '~server/common/http';
-
-export const alertRoutes: Route[] = [];
+export { readStatus } from './readStatus';
+export { alertRoutes } from './routes';

@@ -1,5 +1,5 @@
-import type { Route } from '~server/common/http';
-import type { Job } from '~server/common/jobs';
-
-export const healthRoutes: Route[] = [];
-export const healthJobs: Job[] = [];
+export { LAST_CHECK } from './checker';
+export { healthJobs } from './jobs';
+export { readScenes } from './readScenes';
+export { recheckAppliance } from './recheckAppliance';
+export { healthRoutes } from './routes';

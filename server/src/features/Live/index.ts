@@ -1,3 +1,1 @@
-import type { Route } from '~server/common/http';
-
-export const liveRoutes: Route[] = [];
+export { liveRoutes } from './routes';

@@ -1,5 +1,4 @@
-import type { Route } from '~server/common/http';
-import type { Job } from '~server/common/jobs';
-
-export const notificationRoutes: Route[] = [];
-export const notificationJobs: Job[] = [];
+export { announce, lockAlerts } from './announce';
+export { notificationJobs } from './jobs';
+export { endOutages } from './outages';
+export { notificationRoutes } from './routes';
