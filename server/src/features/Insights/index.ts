@@ -1,3 +1,1 @@
-import type { Route } from '~server/common/http';
-
-export const insightRoutes: Route[] = [];
+export { insightRoutes } from './routes';

@@ -1,3 +1,3 @@
-export { readSiteEnergy } from './readSiteEnergy';
+export { readSiteEnergy, type SiteInZone } from './readSiteEnergy';
 export { readUsage } from './readUsage';
 export { usageRoutes } from './routes';

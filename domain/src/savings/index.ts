@@ -1,0 +1,2 @@
+export * from './findSavings';
+export type { DayConditions } from './history';
