@@ -23,7 +23,9 @@ function asHtml({ heading, paragraphs, highlight, link }: MailContent): string {
       `<a href="${escapeHtml(link.url)}" style="display:inline-block;padding:12px 24px;border-radius:24px;background:${NAVY};color:#FFFFFF;font-weight:700;text-decoration:none">${escapeHtml(link.label)}</a>`,
   ];
   return `<!doctype html>
-<html lang="en-GB"><body style="margin:0;padding:16px;background:#EEF2F9;font:16px/1.5 Roboto,Arial,sans-serif;color:${NAVY}">
+<html lang="en-GB">
+<head><meta name="viewport" content="width=device-width"><title>${escapeHtml(heading)}</title></head>
+<body style="margin:0;padding:16px;background:#EEF2F9;font:16px/1.5 Roboto,Arial,sans-serif;color:${NAVY}">
 <div style="max-width:480px;margin:auto;border-radius:12px;overflow:hidden;background:#FFFFFF">
 <div style="padding:16px 24px;background:${NAVY};color:#4FD4FF;font-size:18px;font-weight:700">Pennyfrost</div>
 <div style="padding:24px">${blocks.filter(Boolean).join('\n')}</div>
