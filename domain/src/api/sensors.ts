@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
 import { SENSOR_KINDS } from '../readings';
-import { FAMILIES, FEED_SOURCES, HAMPERABLE_CHECKS } from '../sensors';
-import { DAY, SECOND } from '../time';
+import { FAMILIES, FEED_SOURCES, HAMPERABLE_CHECKS, LONGEST_SETTABLE_INTERVAL } from '../sensors';
+import { SECOND } from '../time';
 import { id, time } from './fields';
 import { readingSchema } from './readings';
 
@@ -24,15 +24,13 @@ export type Sensor = z.infer<typeof sensorSchema>;
 export const sensorListSchema = z.object({ sensors: z.array(sensorSchema) });
 export type SensorList = z.infer<typeof sensorListSchema>;
 
-export const LONGEST_INTERVAL = 2 * DAY;
-
 const INTERVAL_FAULT = 'The interval must be a whole number of seconds, from 10 seconds to 2 days.';
 
 export const sensorChangeSchema = z.object({
   intervalSeconds: z
     .int(INTERVAL_FAULT)
     .min(10, INTERVAL_FAULT)
-    .max(LONGEST_INTERVAL / SECOND, INTERVAL_FAULT)
+    .max(LONGEST_SETTABLE_INTERVAL / SECOND, INTERVAL_FAULT)
     .nullish()
     .describe("Null goes back to the family's usual interval"),
   inverted: z

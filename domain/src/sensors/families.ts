@@ -43,6 +43,8 @@ const PROFILES: Record<Family, { name: string; interval: number }> = {
   monnit: { name: 'Monnit', interval: 2 * HOUR },
 };
 
+export const LONGEST_SETTABLE_INTERVAL = 2 * DAY;
+
 export const familyName = (family: Family): string => PROFILES[family].name;
 
 /** A sensor with no family posts readings itself, and has no interval until an admin sets one. */

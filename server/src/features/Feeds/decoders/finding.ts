@@ -15,6 +15,8 @@ export interface Finding {
   /** When the device says that it was measured. */
   statedAt?: number;
   values: Values;
+  /** One kWh counter for all of the message's sockets, where they have none of their own. */
+  sharedTotal?: number;
 }
 
 export interface DatedFinding extends Finding {

@@ -12,6 +12,7 @@ import { nameChannels } from './nameChannels';
 import { noteFamilies } from './noteFamilies';
 import { fillInUnchanged, joinSimultaneous } from './partialUpdates';
 import { shareAsides } from './shareAsides';
+import { splitCounters } from './splitCounters';
 
 /** `foreign` are those whose sensor is linked at another site. */
 async function identify(services: Services, feed: Feed, drafts: Draft[]) {
@@ -58,7 +59,7 @@ export async function acceptMessages<Message>(
   const { own, foreign } = await identify(services, feed, decoded.drafts);
   await noteFamilies(services, own);
 
-  const joined = joinSimultaneous(own);
+  const joined = await splitCounters(services, joinSimultaneous(own));
   const offered = [...(await fillInUnchanged(services, joined)), ...foreign];
   const stored = await acceptReadings(services, feed, offered.map(asReading));
   const completed = stored.duplicates > 0 ? await completeReadings(services, feed, joined) : 0;

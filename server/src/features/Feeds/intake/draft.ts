@@ -9,3 +9,9 @@ export interface Draft extends DatedFinding {
 export interface KeyedDraft extends Draft {
   sensorKey: number;
 }
+
+/** Each sensor's key and earliest time, as parameters for a query. */
+export function firstOfEach(inOrder: KeyedDraft[]) {
+  const times = new Map(inOrder.toReversed().map(({ sensorKey, ts }) => [sensorKey, new Date(ts)]));
+  return { keys: [...times.keys()], times: [...times.values()] };
+}

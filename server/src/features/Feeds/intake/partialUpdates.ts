@@ -4,7 +4,7 @@ import { usualIntervalSeconds } from '@pennyfrost/domain/sensors';
 import type { Services } from '~server/common/services';
 
 import type { Values } from '../decoders';
-import type { KeyedDraft } from './draft';
+import { firstOfEach, type KeyedDraft } from './draft';
 
 type PlugState = Pick<KeyedDraft, 'sensorKey' | 'ts' | 'values'>;
 
@@ -33,16 +33,13 @@ function carried(last: PlugState | undefined, { ts, family, values }: KeyedDraft
 }
 
 function statesBefore({ database }: Services, plugs: KeyedDraft[]) {
-  const earliest = new Map(
-    plugs.toReversed().map(({ sensorKey, ts }) => [sensorKey, new Date(ts)]),
-  );
   return database.query<PlugState>(
     `SELECT key AS "sensorKey", round(extract(epoch FROM ts) * 1000)::float8 AS ts,
             json_build_object('watts', watts, 'volts', volts, 'relayOn', relay_on) AS "values"
      FROM unnest($keys::int[], $times::timestamptz[]) AS sent (key, time),
        LATERAL (SELECT * FROM readings WHERE sensor_key = key
                   AND ts < time AND ts > time - interval '1 day' ORDER BY ts DESC LIMIT 1) last`,
-    { keys: [...earliest.keys()], times: [...earliest.values()] },
+    firstOfEach(plugs),
   );
 }
 

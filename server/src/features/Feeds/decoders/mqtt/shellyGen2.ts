@@ -51,7 +51,9 @@ function component(device: string, name: string, status: Fields): Finding[] {
 }
 
 function components(device: string, statuses: Fields): Finding[] {
-  const { percent } = fieldsOf(fieldsOf(statuses['devicepower:0']).battery);
+  const { battery, external } = fieldsOf(statuses['devicepower:0']);
+  // On USB power it has no cells in, and reports them as flat.
+  const percent = fieldsOf(external).present ? undefined : fieldsOf(battery).percent;
   const findings = Object.entries(statuses).flatMap(([name, status]) =>
     component(device, name, fieldsOf(status)),
   );

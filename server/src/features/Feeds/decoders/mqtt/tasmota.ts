@@ -23,6 +23,7 @@ function sockets(device: string, energy: Fields): Finding[] {
   const powers = listOf(energy.Power);
   const totals = listOf(energy.Total);
   const voltages = listOf(energy.Voltage);
+  const isShared = totals.length !== powers.length;
   return powers.map((watts, at) => ({
     device: powers.length > 1 ? `${device}:${at + 1}` : device,
     kind: 'power',
@@ -30,9 +31,9 @@ function sockets(device: string, energy: Fields): Finding[] {
     values: {
       watts: numberOf(watts),
       volts: numberOf(voltages[at] ?? voltages[0]),
-      // A counter that two sockets share belongs to neither, so their energy comes from watts.
-      kwhTotal: totals.length === powers.length ? numberOf(totals[at]) : undefined,
+      kwhTotal: isShared ? undefined : numberOf(totals[at]),
     },
+    sharedTotal: isShared ? numberOf(energy.Total) : undefined,
   }));
 }
 
