@@ -13,7 +13,7 @@ const nodeProject = (displayName, folders) => ({
   testMatch: folders.map((folder) => `<rootDir>/test/${folder}/**/*.test.ts`),
   transform: { '\\.[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
   transformIgnorePatterns: [
-    '/node_modules/(?!(jose|@noble|fontkit|brotli|dfa|unicode-properties|unicode-trie|linebreak)/)',
+    '/node_modules/(?!(@apidevtools|jose|@noble|fontkit|brotli|dfa|unicode-properties|unicode-trie|linebreak)/)',
   ],
 });
 
