@@ -1,14 +1,6 @@
 import { I18n } from 'i18n-js';
 
-import accounts from './accounts.json';
-import alerts from './alerts.json';
-import energy from './energy.json';
-import feeds from './feeds.json';
-import lead from './lead.json';
-import setup from './setup.json';
-import shell from './shell.json';
-
-const en = { ...shell, ...accounts, ...alerts, ...energy, ...feeds, ...lead, ...setup };
+import en from './en.json';
 
 /** Dotted paths to each string. A set of plural forms counts as one string. */
 type KeysOf<Strings> = {
