@@ -52,7 +52,8 @@ function whatFollows(marks: Mark[], breakAt: number, [last, odd]: [Mark, Mark], 
       return { back: mark, at, carriedOn };
     }
     carriedOn ||= isSmooth && mark.total > previous.total;
-    previous = mark;
+    // After a confirmed reset, an outlier must not become the reference for the next mark.
+    if (isSmooth || !carriedOn) previous = mark;
   }
   return { back: undefined, at, carriedOn };
 }

@@ -61,9 +61,10 @@ function changePct(comparisons: Comparison[]): number | null {
   return Math.round((energyOf(current) / energyOf(before) - 1) * 1000) / 10;
 }
 
-const scale = ({ net, gross }: Charge, times: number): Charge => ({
-  net: net.times(times),
-  gross: gross.times(times),
+/** Multiplies before dividing by `coveredMs`, so that an exact half penny stays exact. */
+const annualiseCharge = ({ net, gross }: Charge, coveredMs: number): Charge => ({
+  net: net.times(DAYS_IN_YEAR * DAY).div(coveredMs),
+  gross: gross.times(DAYS_IN_YEAR * DAY).div(coveredMs),
 });
 
 /** The dates that `siteUsage` needs: the period, the one before it, and today. */
@@ -80,9 +81,7 @@ function rankAppliances(site: SiteEnergy<DescribedAppliance>, period: Period, ra
       const current = measureCurrent(appliance);
       const charge = usageCharge(site.tariffs, current.days);
       const yearly =
-        current.coveredMs >= LEAST_TO_PROJECT
-          ? scale(charge, (DAYS_IN_YEAR * DAY) / current.coveredMs)
-          : null;
+        current.coveredMs >= LEAST_TO_PROJECT ? annualiseCharge(charge, current.coveredMs) : null;
       return { appliance, current, before: measureBefore(appliance), charge, yearly };
     })
     .sort(
@@ -143,7 +142,7 @@ export function siteUsage(
         (each) => metered.includes(each) || each.current.coverage || each.before.coverage,
       ),
     ),
-    yearlyCostPence: canProject ? pence(...yearly, scale(standing([today]), DAYS_IN_YEAR)) : null,
+    yearlyCostPence: canProject ? pence(...yearly, annualiseCharge(standing([today]), DAY)) : null,
     days: dates.map((date) => ({ date, ...spendOn(date) })),
     today: spendOn(today),
     removedAppliances: removedDays.length > 0 ? spend(removedDays, []) : null,
