@@ -63,6 +63,17 @@ test.each([
   expect(await kitchen.live()).toMatchObject([{ tempAt: fields.last_seen ?? null }]);
 });
 
+test('replayed state does not clear the alert of a silent plug', async () => {
+  const kitchen = await kitchenWith(standIn, { plugSensorId: 'plug' });
+  await standIn.advance(11 * MINUTE);
+  const payload = { power: 70, last_seen: isoTime(START - 3 * DAY) };
+
+  await kitchen.publish(mqtt('zigbee2mqtt/plug', payload, standIn.clock.now()));
+  await standIn.advance(15 * MINUTE);
+
+  expect(await kitchen.alerts()).toMatchObject([{ kind: 'power_off' }]);
+});
+
 test('repeated door state', async () => {
   const kitchen = await kitchenWith(standIn, { doorSensorId: 'door' });
   const report = (contact, minute) =>

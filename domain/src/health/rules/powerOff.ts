@@ -64,7 +64,8 @@ export const powerOff: Rule = {
         ...silentPlugWords(unit, now - silence.since),
       }));
     }
-    const verdict = judgeDraw(scene, alert);
+    const isStillSilent = alert?.fromSilence && silence.since <= alert.startedAt;
+    const verdict = isStillSilent ? UNKNOWN : judgeDraw(scene, alert);
     return { ...verdict, dueAt: Math.min(verdict.dueAt ?? Infinity, silence.dueAt) };
   },
 };

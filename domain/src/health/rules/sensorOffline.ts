@@ -1,5 +1,5 @@
 import { SENSOR_KINDS, type SensorKind } from '../../readings';
-import { silenceOf, type Rule, type Scene } from '../scene';
+import { silenceOf, type OpenAlert, type Rule, type Scene } from '../scene';
 import { staleAfter } from '../unit';
 import { FALSE, found, UNKNOWN } from '../verdict';
 import { offlineWords } from '../wording/sensors';
@@ -15,10 +15,19 @@ function lapseOf(scene: Scene, kind: SensorKind) {
   return { kind, ...silence, since: Math.min(silence.since, brokenSince), dueAt, isBroken: true };
 }
 
+/** True if a sensor in `alert.sensorKeys` has no usable reading newer than `alert.startedAt`. */
+function isAwaitingReading({ unit, watch }: Scene, alert: OpenAlert): boolean {
+  return SENSOR_KINDS.some((kind) => {
+    const sensor = unit.sensors[kind];
+    const usableAt = watch.heard[kind]?.usableAt ?? 0;
+    return sensor && alert.sensorKeys.includes(sensor.key) && usableAt <= alert.startedAt;
+  });
+}
+
 export const sensorOffline: Rule = {
   kind: 'sensor_offline',
   needs: [],
-  judge(scene) {
+  judge(scene, alert) {
     const { now, unit, watch } = scene;
     const lapses = SENSOR_KINDS.filter((kind) => unit.sensors[kind]).map((kind) =>
       lapseOf(scene, kind),
@@ -26,7 +35,10 @@ export const sensorOffline: Rule = {
     const offline = lapses.filter((lapse) => now >= lapse.dueAt);
     const dueAt = Math.min(...lapses.map((lapse) => lapse.dueAt).filter((time) => time > now));
     if (offline.length === 0) {
-      return { ...(lapses.some(({ isPastLimit }) => isPastLimit) ? UNKNOWN : FALSE), dueAt };
+      // A longer reporting interval moves the limit, but only a new reading proves recovery.
+      const isUnconfirmed =
+        lapses.some(({ isPastLimit }) => isPastLimit) || (alert && isAwaitingReading(scene, alert));
+      return { ...(isUnconfirmed ? UNKNOWN : FALSE), dueAt };
     }
 
     const described = offline.map((lapse) => ({ ...lapse, lasted: now - lapse.since }));
