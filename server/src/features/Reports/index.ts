@@ -1,3 +1,1 @@
-import type { Route } from '~server/common/http';
-
-export const reportRoutes: Route[] = [];
+export { reportRoutes } from './routes';

@@ -1,0 +1,52 @@
+import type { TemperatureRecordForm } from '@pennyfrost/domain/schemas';
+import { datesIn, dayEnd, dayStart, type DateRange } from '@pennyfrost/domain/time';
+
+import type { SiteMember } from '~server/common/guards';
+import { notFound } from '~server/common/http';
+import type { Services } from '~server/common/services';
+import { settleRollUps } from '~server/features/RollUps';
+
+import { readHistory } from './readHistory';
+import type { ApplianceRecord, TemperatureRecord } from './record';
+import { buildApplianceRecord } from './buildApplianceRecord';
+
+const SITE = `
+  SELECT organisations.name AS organisation, sites.name AS site, ARRAY(
+    SELECT id::text FROM appliances WHERE site_id = $siteId AND id = coalesce($applianceId, id)
+    ORDER BY created_at
+  ) AS ids
+  FROM sites JOIN organisations ON organisations.id = org_id WHERE sites.id = $siteId`;
+
+/** "Fridge 2" comes before "Fridge 10". */
+const NUMERIC_COLLATOR = new Intl.Collator('en-GB', { numeric: true });
+
+export async function readRecord(
+  services: Services,
+  { siteId, timezone }: SiteMember,
+  { applianceId, ...dates }: TemperatureRecordForm,
+): Promise<TemperatureRecord> {
+  const [siteRow] = await services.database.query<{
+    organisation: string;
+    site: string;
+    ids: string[];
+  }>(SITE, { siteId, applianceId: applianceId ?? null });
+  if (!siteRow || (applianceId && siteRow.ids.length === 0)) throw notFound();
+  const { ids, ...names } = siteRow;
+  await settleRollUps(services, siteId);
+
+  const generatedAt = services.clock.now();
+  const getSpan = ({ from, to }: DateRange) => ({
+    from: dayStart(from, timezone),
+    to: dayEnd(to, timezone),
+  });
+  const calendar = datesIn(dates).map((date) => ({ date, ...getSpan({ from: date, to: date }) }));
+  const appliances: ApplianceRecord[] = [];
+  // One at a time, so that a large site holds neither a connection nor the event loop for long.
+  for (const id of ids) {
+    const [history] = await readHistory(services, id, dates, getSpan(dates));
+    const record = history && buildApplianceRecord(history, calendar, generatedAt);
+    if (record) appliances.push(record);
+  }
+  appliances.sort((left, right) => NUMERIC_COLLATOR.compare(left.name, right.name));
+  return { ...names, ...dates, timezone, generatedAt, appliances };
+}
