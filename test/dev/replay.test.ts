@@ -1,0 +1,24 @@
+import { HOUR, MINUTE } from '@pennyfrost/domain/time';
+
+import { replay } from '~dev/replay';
+import { describeReplay } from '~dev/replay/describeReplay';
+import { every, power } from '~test/support';
+
+const FROM = Date.parse('2012-06-14T20:00:00Z');
+const TO = FROM + 10 * HOUR;
+
+test('a replay prices a recording, and raises its alerts at their own times', async () => {
+  const readings = every(5 * MINUTE, FROM, TO, (time) => power('plug', time, time < TO ? 100 : 0));
+
+  const lines = describeReplay(readings, await replay(readings)).split('\n');
+
+  expect(lines).toEqual([
+    'Readings: 121, 2012-06-14 to 2012-06-15 (UTC)',
+    'Judged as: chilled_fridge, 0 to 5 °C',
+    'Energy: 1.000 kWh, £0.32 at 30p a kWh plus 5% VAT',
+    'Alerts: 1',
+    expect.stringMatching(
+      /^ {2}15 Jun, 0[12]:\d\d {2}compressor_continuous \(warning, still open\)/,
+    ),
+  ]);
+});
