@@ -1,17 +1,17 @@
-import { configureFonts, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, DefaultTheme, type MD3Theme } from 'react-native-paper';
 
 import { colours } from './colours';
 import { radius } from './metrics';
 import { fonts } from './typography';
 
 export const paperTheme: MD3Theme = {
-  ...MD3LightTheme,
+  ...DefaultTheme,
   roundness: radius.field,
   fonts: configureFonts({
     config: { fontFamily: fonts.regular, fontWeight: 'normal', letterSpacing: 0 },
   }),
   colors: {
-    ...MD3LightTheme.colors,
+    ...DefaultTheme.colors,
     primary: colours.cobalt,
     error: colours.red,
     background: colours.white,
