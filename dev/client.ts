@@ -41,10 +41,13 @@ export interface WatchedServer {
   outbox: { mail: Pick<Mail, 'to' | 'text'>[] };
 }
 
-export async function signIn({ url, outbox }: WatchedServer, email: string): Promise<Tokens> {
-  const nobody = createClient(url);
+export const findLatestCode = ({ outbox }: WatchedServer, email: string) =>
+  codeIn(outbox.mail.findLast((mail) => mail.to === email && codeIn(mail)));
+
+export async function signIn(server: WatchedServer, email: string): Promise<Tokens> {
+  const nobody = createClient(server.url);
   await nobody.post('/auth/code', { email });
-  const code = codeIn(outbox.mail.findLast((mail) => mail.to === email && codeIn(mail)));
+  const code = findLatestCode(server, email);
   return (await nobody.post<Tokens>('/auth/verify', { email, code })).data;
 }
 

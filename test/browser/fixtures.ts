@@ -1,7 +1,8 @@
 import { test as base, expect } from '@playwright/test';
 
+import { signInBrowser } from '~dev/signInBrowser';
 import { startStandIn } from '~test/standIn';
-import { createBusiness, lastCodeFor, START } from '~test/support';
+import { createBusiness, START } from '~test/support';
 
 export { expect };
 export * from './inspect';
@@ -22,18 +23,8 @@ export const test = base.extend({
   /** Signs the browser in, as the owner unless told otherwise, and opens a link below /app. */
   openApp: ({ page, standIn, business }, provide) =>
     provide(async (path = 'dashboard', email = business.owner.email) => {
-      const signedIn = { name: 'pennyfrost.signedIn', value: 'true' };
       await page.goto('about:blank');
-      await page.context().setStorageState({
-        cookies: [],
-        origins: [{ origin: standIn.publicUrl, localStorage: [signedIn] }],
-      });
-      await page.request.post('/auth/code', { data: { email } });
-      await page.request.post('/auth/verify', {
-        data: { email, code: lastCodeFor(standIn, email) },
-        headers: { 'X-Refresh-Transport': 'cookie' },
-        failOnStatusCode: true,
-      });
+      await signInBrowser(page.context(), standIn, email);
       await page.goto(`/app/${path}`);
     }),
 

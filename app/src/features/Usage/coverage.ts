@@ -1,4 +1,3 @@
-/** A few dropped readings are not worth a warning. */
-const nearlyWhole = 0.98;
+import { WHOLE_COVERAGE } from '@pennyfrost/domain/energy';
 
-export const isPartlyCovered = ({ coverage }: { coverage: number }) => coverage < nearlyWhole;
+export const isPartlyCovered = ({ coverage }: { coverage: number }) => coverage < WHOLE_COVERAGE;

@@ -18,7 +18,7 @@ export function Text({ variant = 'body', tone = 'main', align, grow, style, ...r
   return (
     <NativeText
       maxFontSizeMultiplier={2}
-      style={[textVariants[variant], sizing, { color, textAlign: align }, style]}
+      style={[textVariants[variant], sizing, { color, textAlign: align, minWidth: 0 }, style]}
       {...rest}
     />
   );

@@ -5,6 +5,7 @@ import { t } from '~common/translations';
 import { useAddApplianceMutation, useChangeApplianceMutation } from '~features/Appliances';
 import { useSite } from '~features/CurrentSite';
 import { Form, FormActions, TextField, useSaveForm } from '~ui/components';
+import { SensorLinkRows } from '~ui/components/sensors';
 import { useGo } from '~ui/hooks';
 import { FieldGroup } from '~ui/layouts';
 
@@ -44,6 +45,7 @@ export function ApplianceForm({ appliance }: { appliance?: Appliance }) {
         <TextField name="name" label={t('applianceEdit.name')} />
         <RangeFields />
       </FieldGroup>
+      <SensorLinkRows applianceId={appliance?.id} />
       <FormActions>
         {appliance && <DeleteAppliance appliance={appliance} onDeleted={() => form.resetForm()} />}
       </FormActions>

@@ -27,13 +27,15 @@ export function FormActions({
   const fieldIsMarked =
     (submitCount > 0 && !isValid) ||
     Object.keys(error?.fields ?? {}).some((name) => name in values);
+  // `wide` is used on short forms, where the invalid field is already visible.
+  const fieldErrorHint = wide ? undefined : t('form.checkFields');
   const submit = (
     <Pill {...pill} label={label} busy={isSubmitting} onPress={() => void submitForm()} />
   );
 
   return (
     <Stack>
-      <ErrorText message={fieldIsMarked ? t('form.checkFields') : error?.message} />
+      <ErrorText message={fieldIsMarked ? fieldErrorHint : error?.message} />
       {wide ? (
         <>
           {submit}
