@@ -1,5 +1,5 @@
 import { createSmtpMailer } from '~server/common/mail';
-import { startSmtpInbox } from '~test/support/smtpInbox';
+import { startSmtpInbox } from '~dev/harness/smtpInbox';
 
 import { expect, inspect, test } from './fixtures';
 import { press, pressRow, signInOnScreen } from './signIn';

@@ -1,6 +1,6 @@
 import { createSmtpMailer } from '~server/common/mail';
 import { createBusiness, createClient, lastCodeFor, signIn, standInPerTest } from '~test/support';
-import { startSmtpInbox } from '~test/support/smtpInbox';
+import { startSmtpInbox } from '~dev/harness/smtpInbox';
 
 let inbox;
 beforeEach(async () => void (inbox = await startSmtpInbox()));

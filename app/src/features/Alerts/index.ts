@@ -1,3 +1,3 @@
-export * from './agenda';
+export * from './mergeAlertLists';
 export * from './endpoints';
 export * from './hooks';

@@ -4,7 +4,7 @@ import { SECOND } from '@pennyfrost/domain/time';
 import { useState } from 'react';
 
 import { t } from '~common/translations';
-import { inOrderOfAttention, useAlerts } from '~features/Alerts';
+import { mergeAlertLists, useAlerts } from '~features/Alerts';
 import {
   EmptyState,
   InAppOnlyBanner,
@@ -32,14 +32,15 @@ export function AlertsScreen() {
   const history = useAlerts({ state: 'cleared' }, { skip: showsOpen });
 
   const queries = showsOpen ? [open, review] : [history];
-  const agenda = open.currentData && inOrderOfAttention(open.currentData, review.currentData ?? []);
+  const currentAlerts =
+    open.currentData && mergeAlertLists(open.currentData, review.currentData ?? []);
   const unfinished = queries.find((query) => query.hasNextPage);
 
   return (
     <>
       <ListScreen
         queries={queries}
-        items={showsOpen ? agenda : history.currentData}
+        items={showsOpen ? currentAlerts : history.currentData}
         keyOf={({ id }) => id}
         columnWidth={360}
         renderItem={(alert) => <AlertCard linked alert={alert} onAcknowledge={setAcknowledging} />}

@@ -1,0 +1,3 @@
+export * from './retryUntilSuccess';
+export * from './startHarness';
+export * from './startProcess';

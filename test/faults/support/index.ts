@@ -1,0 +1,4 @@
+export * from './deployment';
+export * from './site';
+export * from './readings';
+export * from './scenario';
