@@ -53,6 +53,8 @@ test('two servers started together on one database do each thing once', async ()
   await Promise.all([deployment.startServer(), deployment.startServer()]);
   const scenario = await startScenario(deployment);
   await scenario.postBacklog();
+  // A clock jump during a send would expire its lease, and the other server would resend it.
+  await retryUntilSuccess(scenario.expectAllDelivered);
 
   expect(await scenario.verifyOutcome()).toEqual({ duplicateNotificationCount: 0 });
   expect(deployment.servers.flatMap(({ log }) => log.filter(({ err }) => err))).toEqual([]);

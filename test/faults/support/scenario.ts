@@ -1,6 +1,6 @@
 import { eachLimit } from 'async';
 
-import { MINUTE } from '@pennyfrost/domain/time';
+import { MINUTE, SECOND } from '@pennyfrost/domain/time';
 
 import { feedTo, signedInAs } from '~dev/client';
 import { retryUntilSuccess } from '~dev/harness';
@@ -51,8 +51,15 @@ export async function startScenario(deployment: Deployment) {
     );
   const listNotifiedUnits = () => [listMailedUnits(), ...DEVICES.map(listPushedUnits)];
 
+  async function expectAllDelivered() {
+    const distinctUnits = listNotifiedUnits().map((units) => [...new Set(units)]);
+    expect(distinctUnits).toEqual([UNIT_NAMES, UNIT_NAMES, UNIT_NAMES]);
+    expect(await database.query('SELECT id FROM deliveries')).toEqual([]);
+  }
+
   return {
     ...site,
+    expectAllDelivered,
     postReadings,
     listMailedUnits,
     listPushedUnits,
@@ -68,11 +75,8 @@ export async function startScenario(deployment: Deployment) {
     async verifyOutcome() {
       await retryUntilSuccess(async () => {
         await deployment.advanceClock();
-        expect(listNotifiedUnits().map((units) => [...new Set(units)])).toEqual([
-          UNIT_NAMES,
-          UNIT_NAMES,
-          UNIT_NAMES,
-        ]);
+        // Send timeouts use real time, so the clock advances at most one step per second.
+        await retryUntilSuccess(expectAllDelivered, SECOND);
       });
       await deployment.advanceClock(MINUTE);
 

@@ -3,11 +3,12 @@ import { QueryTypes, Sequelize, type Transaction } from 'sequelize';
 import { SECOND } from '@pennyfrost/domain/time';
 
 import { defineModels, type Models } from './models';
+import { pgWithPreparedStatements, PREPARE_MARKER } from './preparedStatements';
 
 export interface Database {
   sequelize: Sequelize;
   models: Models;
-  /** Runs one statement with `$name` parameters, and gives the rows that it returns. */
+  /** Runs `sql` as a prepared statement. Pass every value in `bind`, as a `$name` parameter. */
   query<Row extends object>(
     sql: string,
     bind?: Record<string, unknown>,
@@ -23,6 +24,7 @@ const POOL_SIZE = 16;
 
 export function connectDatabase(url: string): Database {
   const sequelize = new Sequelize(url, {
+    dialectModule: pgWithPreparedStatements,
     logging: false,
     define: { underscored: true, timestamps: false },
     pool: { max: POOL_SIZE, acquire: 8 * SECOND, idle: 60 * SECOND },
@@ -36,7 +38,12 @@ export function connectDatabase(url: string): Database {
   });
 
   const query: Database['query'] = (sql, bind, transaction) =>
-    sequelize.query(sql, { bind, transaction, type: QueryTypes.SELECT, raw: true });
+    sequelize.query(PREPARE_MARKER + sql, {
+      bind,
+      transaction,
+      type: QueryTypes.SELECT,
+      raw: true,
+    });
 
   return {
     sequelize,
