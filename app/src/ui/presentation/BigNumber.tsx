@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { fonts, radius, space, type Tone } from '~common/theme';
 
@@ -6,6 +6,9 @@ import { Block } from './Block';
 import { Text } from './Text';
 
 const fontSizes = { row: 30, tile: 42, hero: 48 };
+
+/** Below this window width the font scales down, so that "−18.5 °C" fits a half-width tile. */
+const fullSizeWidth = 390;
 
 interface BigNumberProps {
   /** Already formatted, such as "£67.94" or "−0.5". */
@@ -19,7 +22,8 @@ interface BigNumberProps {
 
 export function BigNumber({ value, unit, size = 'tile', tone = 'info', alarm }: BigNumberProps) {
   const [whole, fraction] = value.split('.');
-  const fontSize = fontSizes[size];
+  const widthScale = Math.min(useWindowDimensions().width / fullSizeWidth, 1);
+  const fontSize = Math.floor(fontSizes[size] * widthScale);
   const part = (scale: number, fontFamily: string = fonts.bold) => ({
     tone,
     maxFontSizeMultiplier: 1.2,

@@ -18,6 +18,8 @@ interface ConfirmCardProps {
   onClose: () => void;
 }
 
+export type Confirmation = Omit<ConfirmCardProps, 'onClose'>;
+
 export function ConfirmCard(props: ConfirmCardProps) {
   const { title, message, confirmLabel, cancelLabel, danger, onConfirm, onClose } = props;
   const confirm = useTask(async () => {

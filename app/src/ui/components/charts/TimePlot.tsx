@@ -95,7 +95,7 @@ function TimePlot({ series, trace, unit, range, timezone, width }: TimePlotProps
       <VictoryArea
         {...frame}
         data={points(trace.max, range && trace.min)}
-        style={{ data: { fill: paint, fillOpacity: 0.22 } }}
+        style={{ data: { fill: paint, fillOpacity: 0.22, strokeWidth: 0 } }}
       />
       {range ? (
         <VictoryLine

@@ -1,14 +1,12 @@
-import type { TeamMember } from '@pennyfrost/domain/api';
-
 import { t } from '~common/translations';
 import { useRemoveMemberMutation, useResendInvitationMutation } from '~features/Team';
 import { useNotice, useTask } from '~ui/hooks';
 
-import { ConfirmRow } from '../cards';
 import { ListRow } from '../rows';
 import { FailureRow } from './FailureRow';
+import type { MemberActionsProps } from './MemberActionsProps';
 
-export function InvitationActions({ member, onDone }: { member: TeamMember; onDone: () => void }) {
+export function InvitationActions({ member, onDone, onRequestConfirmation }: MemberActionsProps) {
   const { id, email } = member;
   const [resendInvitation] = useResendInvitationMutation();
   const [revoke] = useRemoveMemberMutation();
@@ -29,14 +27,19 @@ export function InvitationActions({ member, onDone }: { member: TeamMember; onDo
         onPress={resend.run}
       />
       <FailureRow message={resend.error} />
-      <ConfirmRow
+      <ListRow
         icon="email-remove-outline"
         label={t('team.revoke.label')}
         danger
-        title={t('team.revoke.title')}
-        message={t('team.revoke.message', { email })}
-        confirmLabel={t('team.revoke.confirm')}
-        onConfirm={() => revoke(id).unwrap().then(onDone)}
+        onPress={() =>
+          onRequestConfirmation({
+            title: t('team.revoke.title'),
+            message: t('team.revoke.message', { email }),
+            confirmLabel: t('team.revoke.confirm'),
+            danger: true,
+            onConfirm: () => revoke(id).unwrap(),
+          })
+        }
       />
     </>
   );

@@ -1,15 +1,15 @@
 import type { Role } from '@pennyfrost/domain/access';
-import type { TeamMember } from '@pennyfrost/domain/api';
 
 import { t } from '~common/translations';
 import { useChangeRoleMutation, useRemoveMemberMutation } from '~features/Team';
 import { useNotice, useTask } from '~ui/hooks';
 
-import { ConfirmRow } from '../cards';
+import { ListRow } from '../rows';
 import { FailureRow } from './FailureRow';
+import type { MemberActionsProps } from './MemberActionsProps';
 import { RoleRows } from './RoleRows';
 
-export function MemberActions({ member, onDone }: { member: TeamMember; onDone: () => void }) {
+export function MemberActions({ member, onDone, onRequestConfirmation }: MemberActionsProps) {
   const { id, email } = member;
   const [changeRole] = useChangeRoleMutation();
   const [remove] = useRemoveMemberMutation();
@@ -26,22 +26,31 @@ export function MemberActions({ member, onDone }: { member: TeamMember; onDone: 
     <>
       <RoleRows value={member.role} busy={pick.busy} onPick={pick.run} />
       <FailureRow message={pick.error} />
-      <ConfirmRow
+      <ListRow
         icon="crown-outline"
         label={t('team.handOver.label')}
-        title={t('team.handOver.title')}
-        message={t('team.handOver.message', { email })}
-        confirmLabel={t('team.handOver.confirm')}
-        onConfirm={() => changeRole({ id, role: 'owner' }).unwrap().then(onDone)}
+        onPress={() =>
+          onRequestConfirmation({
+            title: t('team.handOver.title'),
+            message: t('team.handOver.message', { email }),
+            confirmLabel: t('team.handOver.confirm'),
+            onConfirm: () => changeRole({ id, role: 'owner' }).unwrap(),
+          })
+        }
       />
-      <ConfirmRow
+      <ListRow
         icon="account-remove-outline"
         label={t('team.remove.label')}
         danger
-        title={t('team.remove.title')}
-        message={t('team.remove.message', { email })}
-        confirmLabel={t('common.remove')}
-        onConfirm={() => remove(id).unwrap().then(onDone)}
+        onPress={() =>
+          onRequestConfirmation({
+            title: t('team.remove.title'),
+            message: t('team.remove.message', { email }),
+            confirmLabel: t('common.remove'),
+            danger: true,
+            onConfirm: () => remove(id).unwrap(),
+          })
+        }
       />
     </>
   );

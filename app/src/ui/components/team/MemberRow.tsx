@@ -1,12 +1,13 @@
 import type { TeamMember } from '@pennyfrost/domain/api';
 import { formatDate } from '@pennyfrost/domain/format';
 import { localDate } from '@pennyfrost/domain/time';
+import { useState } from 'react';
 
 import { t } from '~common/translations';
 import { useCan, useMembership, useSite } from '~features/CurrentSite';
 import { useDisclosure } from '~ui/hooks';
 
-import { BottomCard } from '../cards';
+import { BottomCard, ConfirmCard, type Confirmation } from '../cards';
 import { ListRow } from '../rows';
 import { InvitationActions } from './InvitationActions';
 import { MemberActions } from './MemberActions';
@@ -33,8 +34,14 @@ export function MemberRow({ member }: { member: TeamMember }) {
   const canManage = useCan(isInvited ? 'invite' : 'manageTeam') && !isSelf;
   const reach = describeReach(member, useSite().timezone);
   const card = useDisclosure();
+  const [confirmation, setConfirmation] = useState<Confirmation>();
   const role = t(`role.${member.role}`);
   const Actions = isInvited ? InvitationActions : MemberActions;
+
+  function requestConfirmation(request: Confirmation) {
+    card.close();
+    setConfirmation(request);
+  }
 
   return (
     <>
@@ -47,9 +54,14 @@ export function MemberRow({ member }: { member: TeamMember }) {
       />
       {card.isOpen && (
         <BottomCard title={member.email} onClose={card.close} flush>
-          <Actions member={member} onDone={card.close} />
+          <Actions
+            member={member}
+            onDone={card.close}
+            onRequestConfirmation={requestConfirmation}
+          />
         </BottomCard>
       )}
+      {confirmation && <ConfirmCard {...confirmation} onClose={() => setConfirmation(undefined)} />}
     </>
   );
 }
