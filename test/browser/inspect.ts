@@ -28,7 +28,12 @@ function findClippedText() {
 
     for (let box = holder; box; box = box.parentElement) {
       const { overflowX, textOverflow, backgroundColor } = getComputedStyle(box);
-      if (textOverflow === 'ellipsis') break;
+      if (textOverflow === 'ellipsis') {
+        // A name may be truncated, but a number may not.
+        const isNumber = /^[−£]?\d[\d,.]*( °C)?$/.test(box.textContent);
+        if (isNumber && box.scrollWidth > box.clientWidth) clipped.push(box.textContent);
+        break;
+      }
       const edges = box.getBoundingClientRect();
       const hasEdges = overflowX !== 'visible' || backgroundColor !== 'rgba(0, 0, 0, 0)';
       // A space at the end of a wrapped line may hang over the edge.
