@@ -8,6 +8,7 @@ import { STANDARD_RANGES } from '@pennyfrost/domain/appliances';
 import { MINUTE } from '@pennyfrost/domain/time';
 
 import { PlainError, runCommand } from '../command';
+import { studyRecording } from '../study/studyRecording';
 import { describeReplay } from './describeReplay';
 import { USUAL_BATCH } from './playReadings';
 import { readRecording } from './readRecording';
@@ -20,7 +21,8 @@ FILE is a CSV of one appliance: ts, and any of tempC, doorOpen, watts, volts, kw
   --type TYPE      ${Object.keys(STANDARD_RANGES).join(', ')}
   --min=C --max=C  a custom range in place of a type, as in --min=-25 --max=-15
   --timezone ZONE  the site's zone, and that of times that name none
-  --batch MINUTES  how often readings are posted (${USUAL_BATCH / MINUTE}); 0 posts each at its own time`;
+  --batch MINUTES  how often readings are posted (${USUAL_BATCH / MINUTE}); 0 posts each at its own time
+  --study          also measures false alarms, and splices faults into the recording`;
 
 const text = { type: 'string' } as const;
 
@@ -33,6 +35,7 @@ runCommand(async (stopped) => {
       max: text,
       timezone: text,
       batch: text,
+      study: { type: 'boolean' },
       help: { type: 'boolean' },
     },
   });
@@ -52,7 +55,7 @@ runCommand(async (stopped) => {
   });
   const readings = readRecording(csv, timezone);
   const appliance = minC || maxC ? { type: 'custom', minC, maxC } : { type };
-  console.log(
-    describeReplay(readings, await replay(readings, { appliance, timezone, batch, stopped })),
-  );
+  const result = await replay(readings, { appliance, timezone, batch, stopped });
+  console.log(describeReplay(readings, result));
+  if (values.study) console.log(await studyRecording(readings, result.appliance, result.alerts));
 });

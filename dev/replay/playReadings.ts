@@ -8,7 +8,7 @@ import type { SentReading } from '../kitchen';
 export const USUAL_BATCH = 5 * MINUTE;
 
 export interface Playing {
-  /** Readings wait for each whole multiple of this. With 0, each is posted at its own time. */
+  /** The maximum time between posts, in milliseconds. With 0, each reading is posted at its own time. */
   batch?: number;
   stopped?: AbortSignal;
 }
@@ -20,16 +20,27 @@ export async function playReadings(
   readings: SentReading[],
   { batch = USUAL_BATCH, stopped }: Playing = {},
 ): Promise<void> {
-  const batchOf = ({ ts }: SentReading) => Math.ceil(Date.parse(ts) / (batch || 1));
-  let first = 0;
-  for (const [at, reading] of readings.entries()) {
-    const next = readings[at + 1];
-    if (next && batchOf(next) === batchOf(reading)) continue;
+  const postedDoorStates = new Map<string, SentReading['doorOpen']>();
+  let pending: SentReading[] = [];
+  let lastPostAt = -Infinity;
+  for (const [index, reading] of readings.entries()) {
+    pending.push(reading);
+    const next = readings[index + 1];
+    if (next?.ts === reading.ts) continue;
+    // Delaying a close would make the server raise a door alert that the data does not contain.
+    const closesDoor =
+      reading.doorOpen === false && postedDoorStates.get(reading.sensorId) !== false;
+    if (next && Date.parse(next.ts) - lastPostAt <= batch && !closesDoor) continue;
+
     stopped?.throwIfAborted();
-    // Posted an instant early, so that a check due at that very time sees them.
-    await standIn.advanceTo(Date.parse(reading.ts) - 1);
-    await feed(readings.slice(first, at + 1));
-    first = at + 1;
+    lastPostAt = Date.parse(reading.ts);
+    // Posted 1 ms early, so that a check scheduled for the same time includes these readings.
+    await standIn.advanceTo(lastPostAt - 1);
+    await feed(pending);
+    for (const { kind, sensorId, doorOpen } of pending) {
+      if (kind === 'door') postedDoorStates.set(sensorId, doorOpen);
+    }
+    pending = [];
   }
   await standIn.advance(1);
 }

@@ -22,3 +22,11 @@ test('a replay prices a recording, and raises its alerts at their own times', as
     ),
   ]);
 });
+
+test('batching does not turn an 8-minute gap into a silent plug', async () => {
+  const readings = [0, 4, 12, 13, 14, 15].map((minute) =>
+    power('plug', FROM + minute * MINUTE, 100),
+  );
+
+  expect((await replay(readings)).alerts).toEqual([]);
+});
