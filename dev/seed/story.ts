@@ -7,8 +7,8 @@ type Mishap = [kind: FaultKind, unit: string, daysAgo: number, hour: number, min
 
 /** The server's clock is stepped through these, so each leaves its alert in the history. */
 const WATCHED: Mishap[] = [
-  ['door_open', 'dairy-fridge', 12, 7.2, 6],
-  ['probe_silent', 'milk-fridge', 8, 15, 45],
+  ['door_open', 'dairy-fridge', 5, 7.2, 6],
+  ['probe_silent', 'milk-fridge', 5, 15, 45],
   ['runs_warm', 'sandwich-counter', 5, 19, 55],
   ['door_open', 'drinks-chiller', 4, 8.4, 4],
   ['battery_low', 'gelato-counter', 3, 10, 20],
