@@ -19,9 +19,12 @@ const LEARNING_END = MONTH.from + DAY;
 const getHealthyUntil = (id: string) =>
   INJECTED_FAULTS.find((fault) => fault.unit === id)?.from ?? MONTH.to;
 
-function isFalseAlarm({ applianceName, openedAt }: Alert): boolean {
-  const time = Date.parse(openedAt);
-  return time >= LEARNING_END && time < getHealthyUntil(unitId(applianceName));
+/** Corrects for `playReadings`, which posts each reading 1 ms before its timestamp. */
+const getOpeningTime = ({ openedAt }: Alert) => Date.parse(openedAt) + 1;
+
+function isFalseAlarm(alert: Alert): boolean {
+  const time = getOpeningTime(alert);
+  return time >= LEARNING_END && time < getHealthyUntil(unitId(alert.applianceName));
 }
 
 /** The first alert of an expected kind that opened after the fault and was pushed within 5 seconds. */
@@ -38,21 +41,23 @@ function findNotifiedAlert(
     return (
       alert.applianceName === unit.appliance.name &&
       expectedKinds.includes(alert.kind) &&
-      openedAt >= fault.from - SECOND &&
+      getOpeningTime(alert) >= fault.from &&
       isPushed
     );
   });
 }
 
-/** The time since the last in-range temperature before `time`, if the failure day has one. */
+/** How long the probe has read above its range at `time`, counted from the fault at the earliest. */
 function getWarmDuration(
-  { unit: { appliance } }: Failure,
+  { unit: { appliance }, fault }: Failure,
   time: number,
   { failureDayReadings }: MonthResult,
 ) {
   const readings = failureDayReadings.filter(
     (reading) =>
-      reading.sensorId === appliance.tempSensorId && getTimestamp(reading) <= time + SECOND,
+      reading.sensorId === appliance.tempSensorId &&
+      getTimestamp(reading) >= fault.from &&
+      getTimestamp(reading) <= time,
   );
   const lastInRangeIndex = readings.findLastIndex(
     ({ tempC }) => Number(tempC) <= STANDARD_RANGES[appliance.type].maxC,
@@ -65,8 +70,7 @@ function describeFailure(failure: Failure, result: MonthResult): string[] {
   const { name } = failure.unit.appliance;
   const alert = findNotifiedAlert(failure, result);
   if (!alert) return [name, '**missed**', '', ''];
-  // Readings are posted 1 ms early.
-  const openedAt = Date.parse(alert.openedAt) + 1;
+  const openedAt = getOpeningTime(alert);
   const warmDuration = getWarmDuration(failure, openedAt, result);
   return [
     name,

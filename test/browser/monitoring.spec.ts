@@ -48,7 +48,7 @@ test.describe('a kitchen with a failing fridge', () => {
   test('appliance detail explains the learned defrosts', async ({ page, openApp }) => {
     await openApp(`appliances/${appliances.freezer.id}`);
     await expect(page.getByText(/It defrosts itself/)).toBeVisible();
-    await expect(page.getByText('Now').first()).toBeVisible();
+    await expect(page.getByText('Now', { exact: true }).first()).toBeVisible();
     await inspect(page, 'detail');
   });
 

@@ -1,5 +1,3 @@
-import { finished } from 'node:stream';
-
 import type { Request, Response } from 'express';
 
 import { Refusal } from '../http';
@@ -51,6 +49,8 @@ export function admitFeedRequest(
     if (siteBytes > 0) held.bySite.set(siteId, siteBytes);
     else held.bySite.delete(siteId);
   };
+  // The client may have disconnected during the key lookup, in which case 'close' has already fired.
+  if (response.closed) return;
   hold(bytes);
-  finished(response, () => hold(-bytes));
+  response.once('close', () => hold(-bytes));
 }

@@ -20,11 +20,20 @@ async function checkInBatches(services: Services, subjects: Subject[], isSchedul
   return subjects.length > 0;
 }
 
-const takeSql = (filter: string, most: number) => `
-  WITH taken AS (
+/** One run takes at most 96 sensor-days of readings. The minimum caps it at 1,152 sensors. */
+const MAX_DURATION_PER_RUN = `interval '96 days'`;
+const MIN_DURATION_PER_SENSOR = `interval '2 hours'`;
+
+const buildDequeueSql = (filter: string) => `
+  WITH queued AS (
+    SELECT sensor_key,
+      sum(greatest(max(to_ts) - greatest(min(from_ts), $judgedFrom), ${MIN_DURATION_PER_SENSOR}))
+        OVER (ORDER BY min(due_at), sensor_key) AS cumulative_duration
+    FROM unjudged_spans WHERE ${filter} GROUP BY sensor_key
+  ), taken AS (
     DELETE FROM unjudged_spans WHERE ctid = ANY(ARRAY(
-      SELECT ctid FROM unjudged_spans WHERE ${filter} AND sensor_key IN (
-        SELECT sensor_key FROM unjudged_spans WHERE ${filter} ORDER BY due_at LIMIT ${most})
+      SELECT ctid FROM unjudged_spans WHERE ${filter} AND sensor_key = ANY(ARRAY(
+        SELECT sensor_key FROM queued WHERE cumulative_duration <= ${MAX_DURATION_PER_RUN}))
       FOR UPDATE SKIP LOCKED))
     RETURNING *
   )
@@ -36,17 +45,17 @@ const takeSql = (filter: string, most: number) => `
   ) link ON true
   GROUP BY appliance_id, site_id`;
 
-/** Judges the appliances that new readings belong to, `most` sensors at a time. */
-const judgeArrivals = (name: string, filter: string, most: number): QueueJob => ({
+/** Checks the appliances whose queued readings match `filter`, at most once per `minIntervalMs`. */
+const createCheckJob = (name: string, filter: string, minIntervalMs: number): QueueJob => ({
   name,
   dueAtSql: `SELECT min(due_at) FROM unjudged_spans WHERE ${filter}`,
   restMs: REST_MS,
-  leastMs: REST_MS / 2,
+  leastMs: minIntervalMs,
   run: (services, now) =>
     services.database.transaction(async (transaction) => {
       const judgedFrom = new Date(now - CHECKS.reachBack);
       const taken = await services.database.query<Subject>(
-        takeSql(filter, most),
+        buildDequeueSql(filter),
         { judgedFrom },
         transaction,
       );
@@ -61,8 +70,8 @@ const SUBJECT = 'appliances.id, appliances.site_id AS "siteId"';
 
 export const healthJobs: Job[] = [
   // A backlog takes long to judge, so it queues apart from what is happening now.
-  judgeArrivals('judge-backlog', `NOT ${IS_LIVE}`, 12),
-  judgeArrivals('judge-readings', IS_LIVE, 600),
+  createCheckJob('judge-backlog', `NOT ${IS_LIVE}`, 1000),
+  createCheckJob('judge-readings', IS_LIVE, 500),
   {
     name: 'judge-deadlines',
     dueAtSql: 'SELECT min(due_at) FROM watches',

@@ -3,10 +3,9 @@ import {
   emptyWatch,
   relearningWatch,
   rewoundWatch,
-  type Observation,
   type Watch,
 } from '@pennyfrost/domain/health';
-import { HOUR, MINUTE } from '@pennyfrost/domain/time';
+import { HOUR } from '@pennyfrost/domain/time';
 
 import type { Checkpoint } from './readCheckpoints';
 
@@ -14,6 +13,8 @@ import type { Checkpoint } from './readCheckpoints';
 export interface Doubt {
   /** Readings from this time on are new, or mean something new. */
   from: number;
+  /** The time of the newest dequeued reading, where new readings are the cause. */
+  to?: number;
   relearn?: boolean;
 }
 
@@ -22,6 +23,7 @@ export interface ReadingPlan {
   watch: Watch;
   from: number;
   isReplay: boolean;
+  dequeuedUntil: number | undefined;
 }
 
 /** Longer than any rule looks back. */
@@ -35,35 +37,21 @@ export function planReading(
 ): ReadingPlan {
   const { watch, through, alerts } = checkpoint;
   const earliest = now - CHECKS.reachBack;
+  const basePlan = { checkpoint, dequeuedUntil: doubt?.to };
   if (doubt?.relearn || !watch) {
     return {
-      checkpoint,
+      ...basePlan,
       watch: watch ? relearningWatch(now) : emptyWatch(),
       from: earliest,
       isReplay: true,
     };
   }
   if (!doubt || doubt.from > through) {
-    return { checkpoint, watch, from: Math.max(through + 1, earliest), isReplay: false };
+    return { ...basePlan, watch, from: Math.max(through + 1, earliest), isReplay: false };
   }
   const from = Math.max(
     Math.min(doubt.from - RUN_UP, ...alerts.map(({ startedAt }) => startedAt)),
     earliest,
   );
-  return { checkpoint, watch: rewoundWatch(watch, from), from, isReplay: true };
-}
-
-/** Stays behind the slower of probe and plug, so that their next readings seldom force a replay. */
-export function nextThrough(
-  { watch, from }: ReadingPlan,
-  readings: Observation[],
-  now: number,
-): number {
-  const latest = (['temp', 'power'] as const).map(
-    (kind) =>
-      readings.findLast((reading) => reading.kind === kind)?.ts ??
-      watch.heard[kind]?.heardAt ??
-      now,
-  );
-  return Math.max(Math.min(now, ...latest) - MINUTE, now - HOUR, from - 1);
+  return { ...basePlan, watch: rewoundWatch(watch, from), from, isReplay: true };
 }

@@ -16,7 +16,8 @@ import { timeOf } from '~server/common/database';
 import type { Services } from '~server/common/services';
 import { neighbourSql, readSamples } from '~server/features/Readings';
 
-import { nextThrough, planReading, type Doubt, type ReadingPlan } from './planReading';
+import { getCheckpointTime, MAX_TAIL_READINGS } from './getCheckpointTime';
+import { planReading, type Doubt, type ReadingPlan } from './planReading';
 import { readCheckpoints, type Checkpoint, type Selection } from './readCheckpoints';
 
 export interface StoredScene extends Scene {
@@ -73,13 +74,13 @@ async function readObservations(
 
 function sceneOf(plan: ReadingPlan, readings: Observation[], now: number): StoredScene {
   const { checkpoint: unit, watch, isReplay } = plan;
-  const through = nextThrough(plan, readings.sort(inTimeOrder), now);
-  const ended = observe(
-    watch,
-    unit,
-    readings.filter(({ ts }) => ts <= through),
-  );
-  const isWorthSaving = isReplay || through - unit.through >= WORTH_SAVING;
+  const through = getCheckpointTime(plan, readings.sort(inTimeOrder), now);
+  const checkpointedReadings = readings.filter(({ ts }) => ts <= through);
+  const ended = observe(watch, unit, checkpointedReadings);
+  const isWorthSaving =
+    isReplay ||
+    through - unit.through >= WORTH_SAVING ||
+    checkpointedReadings.length >= MAX_TAIL_READINGS;
   const advance = isWorthSaving ? { through, watch: JSON.stringify(watch) } : undefined;
   ended.push(
     ...observe(

@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 
 import type { FeedReceipt } from '@pennyfrost/domain/api';
 import { usableValues } from '@pennyfrost/domain/readings';
@@ -14,6 +14,8 @@ import { storeReadings } from './storeReadings';
 import { timeFault } from './timeFault';
 
 export const MAX_BATCH = 5000;
+
+const compiledReadingSchema = z.compile(incomingReadingSchema, { strict: true });
 
 const LINKED_ELSEWHERE = "sensorId is linked to an appliance at another site: use that site's key";
 
@@ -31,7 +33,7 @@ export async function acceptReadings(
   const valid = new Map<number, IncomingReading>();
   const rejected: FeedReceipt['rejected'] = [];
   candidates.forEach((candidate, index) => {
-    const { data, error } = incomingReadingSchema.safeParse(candidate);
+    const { data, error } = compiledReadingSchema.safeParse(candidate);
     const reason = error ? explain(error) : timeFault(data.ts, now, oldest);
     if (reason) rejected.push({ index, reason });
     else if (data) valid.set(index, data);

@@ -51,9 +51,9 @@ export async function settleRollUps(services: Services, siteId: string): Promise
   while (underWay.has(siteId)) await underWay.get(siteId);
 
   const [late] = await services.database.query(
-    `SELECT FROM sensors, LATERAL (
-       SELECT FROM unrolled_spans WHERE sensor_key = key AND from_ts < $recently LIMIT 1) late
-     WHERE site_id = $siteId LIMIT 1`,
+    `SELECT FROM sensors WHERE site_id = $siteId
+       AND (SELECT min(from_ts) FROM unrolled_spans WHERE sensor_key = key) < $recently
+     LIMIT 1`,
     { siteId, recently: new Date(services.clock.now() - 2 * GATHER_FOR - 30 * SECOND) },
   );
   if (!late) return;

@@ -34,9 +34,10 @@ CREATE UNIQUE INDEX one_sensor_of_each_kind ON sensor_links (appliance_id, kind)
   WHERE ended_at IS NULL;
 
 -- An exclusion, not a unique index: one device may be both probe and contact of one appliance.
+-- appliance_id is cast so that the planner never scans this index for a lookup by appliance.
 CREATE EXTENSION IF NOT EXISTS btree_gist;
 ALTER TABLE sensor_links ADD CONSTRAINT one_appliance_per_sensor
-  EXCLUDE USING gist (org_id WITH =, folded_id WITH =, appliance_id WITH <>)
+  EXCLUDE USING gist (org_id WITH =, folded_id WITH =, (appliance_id::text) WITH <>)
   WHERE (ended_at IS NULL);
 
 -- Widest columns first, to waste no padding. No foreign key: it would halve the insert rate.
