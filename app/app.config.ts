@@ -32,7 +32,7 @@ const config: ExpoConfig = {
     },
   },
   web: { output: 'single', lang: 'en-GB', favicon: asset('favicon'), themeColor: navy },
-  experiments: { baseUrl: '/app' },
+  experiments: { baseUrl: '/app', reactCompiler: true },
   plugins: [
     'expo-font',
     'expo-secure-store',

@@ -48,7 +48,7 @@ export function ListScreen<Item>(props: ListScreenProps<Item>) {
         numColumns={columns}
         columnWrapperStyle={columns > 1 ? { gap: space.m } : undefined}
         initialNumToRender={6}
-        windowSize={5}
+        windowSize={3}
         data={items}
         keyExtractor={props.keyOf}
         renderItem={({ item, index }) => <View style={cell}>{renderItem(item, index)}</View>}
