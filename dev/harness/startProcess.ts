@@ -32,9 +32,9 @@ export async function startProcess(entryPath: string, { env, execArgv = [] }: Pr
     execArgv: entryPath.endsWith('.ts') ? ['--require', 'tsx/cjs', ...execArgv] : execArgv,
     stdio: ['ignore', 'pipe', 'inherit', 'ipc'],
   });
-  const kill = () => child.kill('SIGKILL');
-  process.on('exit', kill);
-  const exited = once(child, 'exit').finally(() => process.off('exit', kill));
+  const killChild = () => child.kill('SIGKILL');
+  process.on('exit', killChild);
+  const exited = once(child, 'exit').finally(() => process.off('exit', killChild));
 
   /** Every log entry except the request log. */
   const log: LogEntry[] = [];

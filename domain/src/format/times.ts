@@ -15,9 +15,6 @@ export function formatDuration(span: number): string {
   return minutes ? `${count(HOUR)} h ${minutes} min` : `${count(HOUR)} h`;
 }
 
-export const formatClock = (time: Instant, timezone: string): string =>
-  moment.tz(time, timezone).format('HH:mm');
-
 /** "09:40" today, and "6 Jan, 09:40" on any other day. */
 export function formatMoment(time: Instant, timezone: string, now: number): string {
   const local = moment.tz(time, timezone);

@@ -106,7 +106,7 @@ async function startDeployment() {
 
 export type Deployment = Awaited<ReturnType<typeof startDeployment>>;
 
-/** Gives each test in the file a new deployment. The object is filled in before each one. */
+/** Starts a deployment before each test in the file, and assigns it to the returned object. */
 export function setUpDeploymentPerTest() {
   const deployment = {} as Deployment;
   beforeEach(async () => {

@@ -86,7 +86,7 @@ function* drawRecord(document: PdfDocument, record: TemperatureRecord): Drawing 
   drawParagraph(document, 'End of record', 'strong', 14);
 }
 
-/** Gives each page's bytes as soon as it is drawn. */
+/** Yields the bytes of each page as soon as it is rendered. */
 export async function* renderTemperaturePdf(record: TemperatureRecord) {
   const document = createDocument(
     `Temperature record, ${formatRecordDates(record)}, ${record.site}`,
