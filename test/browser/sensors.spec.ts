@@ -23,7 +23,7 @@ test('an installer connects a gateway and links what it hears', async ({
   await page.getByRole('radio', { name: /The Things Stack/ }).click();
   await pressLastButton(page, /Make a key/);
   await page.getByRole('textbox').fill('Roof gateway');
-  await page.keyboard.pressLastButton('Enter');
+  await page.keyboard.press('Enter');
   const authorization = await page.getByText(/^Bearer /).textContent();
   const address = await page.getByText(/\/feeds\/things-stack$/).textContent();
 
