@@ -8,8 +8,8 @@ const stopFunctions = new Set();
 
 afterEach(() => Promise.all([...stopFunctions].map((stopProcess) => stopProcess('SIGKILL'))));
 
-/** Resolves when the output contains `readyText`, with a function that signals the process and returns its exit code. */
-async function spawnProcess(command, args, settings, readyText) {
+/** Resolves when the output matches `readyPattern`, with a function that signals the process and returns its exit code. */
+async function spawnProcess(command, args, settings, readyPattern) {
   // Debian installs Mosquitto in /usr/sbin, which is only on root's PATH.
   const env = { PATH: [process.env.PATH, '/usr/sbin'].join(delimiter), ...settings };
   const child = spawn(command, args, { env });
@@ -25,12 +25,12 @@ async function spawnProcess(command, args, settings, readyText) {
   await new Promise((resolve, reject) => {
     function appendOutput(chunk) {
       output += chunk;
-      if (output.includes(readyText)) resolve();
+      if (readyPattern.test(output)) resolve();
     }
     child.stdout.on('data', appendOutput);
     child.stderr.on('data', appendOutput);
     exited.then(
-      () => reject(new Error(`${command} exited before printing "${readyText}": ${output}`)),
+      () => reject(new Error(`${command} exited before printing "${readyPattern}": ${output}`)),
       reject,
     );
   });
@@ -45,10 +45,10 @@ export async function findFreePort() {
 
 /** Without a configuration file, Mosquitto listens on loopback only. */
 export const startMosquitto = (port) =>
-  spawnProcess('mosquitto', ['-p', String(port)], {}, 'running');
+  spawnProcess('mosquitto', ['-p', String(port)], {}, /version \S+ running/);
 
 export const buildForwarder = () =>
   execFileSync('npm', ['run', 'build', '-w', 'forwarder'], { stdio: 'pipe' });
 
 export const startBuiltForwarder = (settings) =>
-  spawnProcess(process.execPath, ['forwarder/dist/main.js'], settings, 'Listening to the broker');
+  spawnProcess(process.execPath, ['forwarder/dist/main.js'], settings, /Listening to the broker/);
