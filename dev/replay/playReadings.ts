@@ -28,8 +28,9 @@ export async function playReadings(
     const next = readings[index + 1];
     if (next?.ts === reading.ts) continue;
     // Delaying a close would make the server raise a door alert that the data does not contain.
-    const closesDoor =
-      reading.doorOpen === false && postedDoorStates.get(reading.sensorId) !== false;
+    const closesDoor = pending.some(
+      ({ sensorId, doorOpen }) => doorOpen === false && postedDoorStates.get(sensorId) !== false,
+    );
     if (next && Date.parse(next.ts) - lastPostAt <= batch && !closesDoor) continue;
 
     stopped?.throwIfAborted();

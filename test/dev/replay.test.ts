@@ -1,8 +1,8 @@
-import { HOUR, MINUTE } from '@pennyfrost/domain/time';
+import { HOUR, MINUTE, SECOND } from '@pennyfrost/domain/time';
 
 import { replay } from '~dev/replay';
 import { describeReplay } from '~dev/replay/describeReplay';
-import { every, power } from '~test/support';
+import { door, every, power, temp } from '~test/support';
 
 const FROM = Date.parse('2012-06-14T20:00:00Z');
 const TO = FROM + 10 * HOUR;
@@ -27,6 +27,18 @@ test('batching does not turn an 8-minute gap into a silent plug', async () => {
   const readings = [0, 4, 12, 13, 14, 15].map((minute) =>
     power('plug', FROM + minute * MINUTE, 100),
   );
+
+  expect((await replay(readings)).alerts).toEqual([]);
+});
+
+test('batching does not delay a door close that shares its timestamp with another reading', async () => {
+  const closedAt = FROM + 10 * SECOND;
+  const readings = [
+    door('door', FROM, true),
+    door('door', closedAt, false),
+    temp('probe', closedAt, 3),
+    temp('probe', FROM + 4 * MINUTE, 3),
+  ];
 
   expect((await replay(readings)).alerts).toEqual([]);
 });
