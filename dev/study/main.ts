@@ -11,7 +11,7 @@ import { unitId } from '../kitchen';
 import { printTable } from '../printTable';
 import { FAILURES, INJECTED_FAULTS, MONTH, type Failure } from './failures';
 import { getTimestamp } from './findRuns';
-import { HEALTHY_UNITS, simulateMonth, type MonthResult } from './simulateMonth';
+import { SIMULATED_UNITS, simulateMonth, type MonthResult } from './simulateMonth';
 
 const LEARNING_END = MONTH.from + DAY;
 
@@ -84,9 +84,8 @@ runCommand(async (stopped) => {
   const { values } = parseArgs({ options: { seed: { type: 'string', default: '1' } } });
   const result = await simulateMonth(Number(values.seed), stopped);
 
-  const units = [...HEALTHY_UNITS, ...FAILURES.map(({ unit }) => unit)];
   const healthyDays = Math.floor(
-    sumOf(units, ({ id }) => getHealthyUntil(id) - LEARNING_END) / DAY,
+    sumOf(SIMULATED_UNITS, ({ id }) => getHealthyUntil(id) - LEARNING_END) / DAY,
   );
   const falseAlarms = result.alerts.filter(isFalseAlarm);
   console.log(

@@ -10,9 +10,11 @@ import { playReadings, USUAL_BATCH } from '../replay/playReadings';
 import { alertHistory } from '../replay/replay';
 import { FAILURE_DAY, FAILURES, INJECTED_FAULTS, MONTH } from './failures';
 
-export const HEALTHY_UNITS = Object.keys(STANDARD_RANGES).map((type) =>
+const HEALTHY_UNITS = Object.keys(STANDARD_RANGES).map((type) =>
   unit(`Healthy ${type}`, type as UnitType),
 );
+
+export const SIMULATED_UNITS = [...HEALTHY_UNITS, ...FAILURES.map((failure) => failure.unit)];
 
 /** Plays a month of the simulated kitchen through a stand-in, with every scheduled job running. */
 export async function simulateMonth(seed: number, stopped: AbortSignal) {
@@ -30,13 +32,17 @@ export async function simulateMonth(seed: number, stopped: AbortSignal) {
   try {
     const owner = signedInAs(standIn, 'study@example.com');
     const { site } = await createOrganisation(owner, 'Study', 'Study');
-    const units = [...HEALTHY_UNITS, ...FAILURES.map((failure) => failure.unit)];
-    for (const { appliance } of units)
+    for (const { appliance } of SIMULATED_UNITS)
       await owner.post<Appliance>(`/sites/${site.id}/appliances`, appliance);
     await owner.put('/me/devices', { pushToken: 'phone' });
     const feed = feedTo(standIn.url, await createFeedKey(owner, site.id));
 
-    const kitchen = createKitchen({ units, seed, startAt: MONTH.from, faults: INJECTED_FAULTS });
+    const kitchen = createKitchen({
+      units: SIMULATED_UNITS,
+      seed,
+      startAt: MONTH.from,
+      faults: INJECTED_FAULTS,
+    });
     const failureDayReadings: SentReading[] = [];
     for (let hourStart = MONTH.from; hourStart < MONTH.to; hourStart += HOUR) {
       const readings = kitchen.readingsUntil(hourStart + HOUR);

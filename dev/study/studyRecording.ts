@@ -1,4 +1,5 @@
 import type { Alert, Appliance } from '@pennyfrost/domain/api';
+import { isFrozen } from '@pennyfrost/domain/health';
 import { groupBy } from '@pennyfrost/domain/lists';
 import { DAY, HOUR, lengthOf, MINUTE, type Span } from '@pennyfrost/domain/time';
 
@@ -69,7 +70,7 @@ export async function studyRecording(
 
   const factories = [
     ...(appliance.plugSensorId ? Object.entries(POWER_SPLICES) : []),
-    ...(appliance.tempSensorId && appliance.maxC <= 0 ? Object.entries(FREEZER_SPLICES) : []),
+    ...(appliance.tempSensorId && isFrozen(appliance) ? Object.entries(FREEZER_SPLICES) : []),
   ];
   for (const factory of factories)
     lines.push(await describeSplices(recording, appliance, period, factory));
