@@ -1,4 +1,5 @@
 export * from './database';
 export * from './epochSql';
+export * from './hashedInSql';
 export * from './migrate';
 export type * from './models';

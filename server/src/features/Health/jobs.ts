@@ -1,12 +1,12 @@
 import { CHECKS } from '@pennyfrost/domain/health';
 import { inBatches } from '@pennyfrost/domain/lists';
 
-import { epochOf } from '~server/common/database';
 import type { Job, QueueJob } from '~server/common/jobs';
 import type { Services } from '~server/common/services';
 
 import { checkAppliances, type Subject } from './checkAppliances';
 import { BEAT } from './checker';
+import { buildDequeueSql } from './dequeueSql';
 
 const APPLIANCES_AT_ONCE = 100;
 const REST_MS = 400;
@@ -19,31 +19,6 @@ async function checkInBatches(services: Services, subjects: Subject[], isSchedul
   }
   return subjects.length > 0;
 }
-
-/** One run takes at most 96 sensor-days of readings. The minimum caps it at 1,152 sensors. */
-const MAX_DURATION_PER_RUN = `interval '96 days'`;
-const MIN_DURATION_PER_SENSOR = `interval '2 hours'`;
-
-const buildDequeueSql = (filter: string) => `
-  WITH queued AS (
-    SELECT sensor_key,
-      sum(greatest(max(to_ts) - greatest(min(from_ts), $judgedFrom), ${MIN_DURATION_PER_SENSOR}))
-        OVER (ORDER BY min(due_at), sensor_key) AS cumulative_duration
-    FROM unjudged_spans WHERE ${filter} GROUP BY sensor_key
-  ), taken AS (
-    DELETE FROM unjudged_spans WHERE ctid = ANY(ARRAY(
-      SELECT ctid FROM unjudged_spans WHERE ${filter} AND sensor_key = ANY(ARRAY(
-        SELECT sensor_key FROM queued WHERE cumulative_duration <= ${MAX_DURATION_PER_RUN}))
-      FOR UPDATE SKIP LOCKED))
-    RETURNING *
-  )
-  SELECT appliance_id AS id, site_id AS "siteId",
-    json_build_object('from', ${epochOf('min(from_ts)')}, 'to', ${epochOf('max(to_ts)')}) AS arrived
-  FROM taken LEFT JOIN LATERAL (
-    SELECT appliance_id, site_id FROM sensor_links JOIN appliances ON appliances.id = appliance_id
-    WHERE sensor_key = taken.sensor_key AND ended_at IS NULL AND to_ts > $judgedFrom LIMIT 1
-  ) link ON true
-  GROUP BY appliance_id, site_id`;
 
 /** Checks the appliances whose queued readings match `filter`, at most once per `minIntervalMs`. */
 const createCheckJob = (name: string, filter: string, minIntervalMs: number): QueueJob => ({

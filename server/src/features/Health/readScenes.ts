@@ -8,14 +8,14 @@ import {
   type Observation,
   type Scene,
 } from '@pennyfrost/domain/health';
-import { inBatches } from '@pennyfrost/domain/lists';
 import { SENSOR_KINDS } from '@pennyfrost/domain/readings';
-import { DAY, HOUR, MINUTE } from '@pennyfrost/domain/time';
+import { HOUR, MINUTE } from '@pennyfrost/domain/time';
 
 import { timeOf } from '~server/common/database';
 import type { Services } from '~server/common/services';
 import { neighbourSql, readSamples } from '~server/features/Readings';
 
+import { batchPlans } from './batchPlans';
 import { getCheckpointTime, MAX_TAIL_READINGS } from './getCheckpointTime';
 import { planReading, type Doubt, type ReadingPlan } from './planReading';
 import { readCheckpoints, type Checkpoint, type Selection } from './readCheckpoints';
@@ -27,7 +27,6 @@ export interface StoredScene extends Scene {
   advance?: { through: number; watch: string };
 }
 
-const MOST_AT_ONCE = 8 * DAY;
 const WORTH_SAVING = 4 * MINUTE;
 
 const LAST_VALUE = `ts >= ${timeOf('"countsFrom"')} AND num_nonnulls(temp_c, door_open, watts, kwh_total) > 0`;
@@ -115,7 +114,7 @@ export async function readScenes(
     planReading(checkpoint, doubts?.get(checkpoint.id), now),
   );
   const scenes: StoredScene[] = [];
-  for (const batch of inBatches(plans, MOST_AT_ONCE, ({ from }) => now - from)) {
+  for (const batch of await batchPlans(services, plans, now, transaction)) {
     for (const [plan, readings] of await readObservations(services, batch, now, transaction)) {
       scenes.push(sceneOf(plan, readings, now));
     }

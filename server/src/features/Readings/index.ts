@@ -1,4 +1,5 @@
 export { acceptReadings, explain, MAX_BATCH } from './acceptReadings';
+export { buildEnqueueSql } from './enqueueSql';
 export { incomingReadingSchema, type IncomingReading } from './incomingReading';
 export { readingJobs } from './jobs';
 export { latestReadings, type LatestReading } from './latestReadings';

@@ -1,6 +1,9 @@
 import type { CleanValues } from '@pennyfrost/domain/readings';
 
+import { timeOf } from '~server/common/database';
 import type { Services } from '~server/common/services';
+
+import { buildEnqueueSql } from './enqueueSql';
 
 export interface ReadingRow {
   sensorKey: number;
@@ -11,7 +14,7 @@ export interface ReadingRow {
 /** One statement, so that a reading is never stored without the work that it leaves. */
 const INSERT = `
   WITH sent AS (
-    SELECT *, timestamptz 'epoch' + ms * interval '1 millisecond' AS ts
+    SELECT *, ${timeOf('ms')} AS ts
     FROM unnest($posts::int[], $keys::int[], $times::bigint[], $tempC::real[], $doorOpen::bool[],
                 $watts::real[], $volts::real[], $kwhTotal::float8[], $relayOn::bool[],
                 $batteryPct::smallint[], $impossible::bool[])
@@ -29,11 +32,7 @@ const INSERT = `
     RETURNING sensor_key, ts
   ), spans AS (
     SELECT min(ts), max(ts), $now::timestamptz, sensor_key FROM stored GROUP BY sensor_key
-  ), unjudged AS (
-    INSERT INTO unjudged_spans (from_ts, to_ts, due_at, sensor_key) SELECT * FROM spans
-  ), unrolled AS (
-    INSERT INTO unrolled_spans (from_ts, to_ts, due_at, sensor_key) SELECT * FROM spans
-  )
+  ), ${buildEnqueueSql('spans')}
   SELECT post, count(*)::int AS repeats FROM sent
   WHERE (SELECT count(*) FROM stored) < cardinality($keys::int[])
     AND (sensor_key, ts) NOT IN (SELECT sensor_key, ts FROM stored)

@@ -1,11 +1,13 @@
 import type { Transaction } from 'sequelize';
 
 import type { CleanValues, Sample } from '@pennyfrost/domain/readings';
-
 import { epochOf } from '~server/common/database';
 import type { Services } from '~server/common/services';
 
-const COLUMNS: Record<keyof CleanValues, string> = {
+type FullSample = Sample<keyof CleanValues>;
+
+const COLUMNS: Record<keyof FullSample, string> = {
+  ts: `${epochOf('ts')}::bigint`,
   tempC: 'temp_c',
   doorOpen: 'door_open',
   watts: 'watts',
@@ -16,11 +18,27 @@ const COLUMNS: Record<keyof CleanValues, string> = {
   impossible: 'impossible',
 };
 
+/** One array per selected field, or null for a window with no readings. */
+type SampleColumns = { [Field in keyof FullSample]?: FullSample[Field][] | null };
+
 /** SQL that selects `place`, `key`, `first` and `last`: a sensor and the times to read between. */
 interface Windows {
   sql: string;
   bind: Record<string, unknown>;
 }
+
+const transposeColumns = (columns: SampleColumns): FullSample[] =>
+  (columns.ts ?? []).map((ts, index) => ({
+    ts,
+    tempC: columns.tempC?.[index] ?? null,
+    doorOpen: columns.doorOpen?.[index] ?? null,
+    watts: columns.watts?.[index] ?? null,
+    volts: columns.volts?.[index] ?? null,
+    kwhTotal: columns.kwhTotal?.[index] ?? null,
+    relayOn: columns.relayOn?.[index] ?? null,
+    batteryPct: columns.batteryPct?.[index] ?? null,
+    impossible: columns.impossible?.[index] ?? false,
+  }));
 
 /** Reads many stretches of readings in one statement, and gives them in order of `place`. */
 export async function readSamples<Field extends keyof CleanValues>(
@@ -29,19 +47,21 @@ export async function readSamples<Field extends keyof CleanValues>(
   windows: Windows,
   transaction?: Transaction,
 ): Promise<Sample<Field>[][]> {
-  const named = fields.map((field) => `${COLUMNS[field]} AS "${field}"`);
-  const stretches = await database.query<{ samples: Sample<Field>[] | null }>(
+  // An array per column serialises and parses several times faster than an object per row.
+  const aggregates = (['ts', ...fields] as const).map(
+    (field) => `to_json(array_agg(${COLUMNS[field]})) AS "${field}"`,
+  );
+  const rows = await database.query<SampleColumns>(
     `WITH windows AS MATERIALIZED (${windows.sql})
-     SELECT (
-       SELECT json_agg(sample) FROM (
-         SELECT ${epochOf('ts')}::bigint AS ts, ${named.join()} FROM readings
-         WHERE sensor_key = key AND ts BETWEEN first AND last ORDER BY readings.ts
-       ) sample
-     ) AS samples FROM windows ORDER BY place`,
+     SELECT samples.* FROM windows, LATERAL (
+       SELECT ${aggregates.join()} FROM (
+         SELECT * FROM readings WHERE sensor_key = key AND ts BETWEEN first AND last ORDER BY ts
+       ) ordered
+     ) samples ORDER BY place`,
     windows.bind,
     transaction,
   );
-  return stretches.map(({ samples }) => samples ?? []);
+  return rows.map(transposeColumns);
 }
 
 /** SQL for the time of the `count`th reading of the sensor `key`, back or on from a time. */

@@ -14,7 +14,7 @@ interface SensorName {
 /** A sensor's key never changes, so no other server can make this stale. */
 const knownKeys = perServer(() => new LRUCache<string, number>({ max: 100_000 }));
 
-const label = ({ kind, sensorId }: SensorName) => `${kind} ${sensorId}`;
+type KeysByKind = Record<SensorKind, Map<string, number | undefined>>;
 
 async function findOrCreate(
   { database }: Services,
@@ -64,20 +64,21 @@ export async function registerSensors(
   transaction?: Transaction,
 ): Promise<(sensor: SensorName) => number | undefined> {
   const cache = knownKeys(services);
-  const keys = new Map<string, number>();
+  const getCacheKey = ({ kind, sensorId }: SensorName) => `${site.siteId} ${kind} ${sensorId}`;
+  const keys: KeysByKind = { temp: new Map(), door: new Map(), power: new Map() };
   const unknown: SensorName[] = [];
-  for (const [name, sensor] of new Map(sensors.map((each) => [label(each), each]))) {
-    const key = cache.get(site.siteId + name);
+  for (const sensor of sensors) {
+    if (keys[sensor.kind].has(sensor.sensorId)) continue;
+    const key = cache.get(getCacheKey(sensor));
+    keys[sensor.kind].set(sensor.sensorId, key);
     if (key === undefined) unknown.push(sensor);
-    else keys.set(name, key);
   }
 
   const found = unknown.length > 0 ? await findOrCreate(services, site, unknown, transaction) : [];
   for (const sensor of found) {
-    keys.set(label(sensor), sensor.key);
+    keys[sensor.kind].set(sensor.sensorId, sensor.key);
     // A transaction may yet roll back, and take its new sensors with it.
-    if (!transaction) cache.set(site.siteId + label(sensor), sensor.key);
+    if (!transaction) cache.set(getCacheKey(sensor), sensor.key);
   }
-
-  return (sensor) => keys.get(label(sensor));
+  return ({ kind, sensorId }) => keys[kind].get(sensorId);
 }

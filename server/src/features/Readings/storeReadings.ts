@@ -11,7 +11,7 @@ const lanes = perServer((services) => {
   const insert = (posts: ReadingRow[][]) => insertReadings(services, posts);
   return {
     small: batched(insert, { concurrency: 1, size: 200 }),
-    large: batched(insert, { concurrency: 3, size: 1 }),
+    large: batched(insert, { concurrency: 2, size: 4 }),
   };
 });
 

@@ -3,6 +3,7 @@ import { isoTime } from '@pennyfrost/domain/time';
 
 import type { Feed } from '~server/common/guards';
 import type { Services } from '~server/common/services';
+import { buildEnqueueSql } from '~server/features/Readings';
 
 import type { KeyedDraft } from './draft';
 
@@ -36,11 +37,7 @@ const COMPLETE = `
     FROM whole WHERE sensor_key = key AND ts = time
       AND (${columnsOf('readings')}) IS DISTINCT FROM (${columnsOf('whole')})
     RETURNING time AS from_ts, time AS to_ts, $now::timestamptz, key
-  ), unjudged AS (
-    INSERT INTO unjudged_spans (from_ts, to_ts, due_at, sensor_key) SELECT * FROM changed
-  ), unrolled AS (
-    INSERT INTO unrolled_spans (from_ts, to_ts, due_at, sensor_key) SELECT * FROM changed
-  )
+  ), ${buildEnqueueSql('changed')}
   SELECT key FROM changed`;
 
 /**
