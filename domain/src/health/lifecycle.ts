@@ -31,16 +31,11 @@ export function cleared({ unit, now }: Scene, alert: AlertFacts, clearedAs: Clea
 }
 
 export function factsOf({ unit }: Scene, { kind, needs }: Rule, problem: Problem): AlertFacts {
-  const {
-    sensors = needs,
-    doorStage = 0,
-    peakC = null,
-    fromSilence = false,
-    ...described
-  } = problem;
+  const { sensors = needs, ...described } = problem;
+  const defaults = { doorStage: 0, peakC: null, fromSilence: false, lastReadingAt: null };
   const sensorKeys = sensors.flatMap((sensor) => unit.sensors[sensor]?.key ?? []);
   const holding = { holds: true, easedAt: null, firstFalseCheckAt: null };
-  return { kind, ...described, doorStage, peakC, fromSilence, sensorKeys, ...holding };
+  return { kind, ...defaults, ...described, sensorKeys, ...holding };
 }
 
 function whenTrue(scene: Scene, facts: AlertFacts, alert: OpenAlert | undefined): AlertChange[] {

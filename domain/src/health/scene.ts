@@ -13,6 +13,7 @@ export interface AlertFacts extends Words {
   sensorKeys: number[];
   peakC: number | null;
   fromSilence: boolean;
+  lastReadingAt: number | null;
   /** Whether its condition was true when last judged. */
   holds: boolean;
   /** Since when it has been judged false without a break, and the first scheduled check to agree. */

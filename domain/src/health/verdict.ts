@@ -16,6 +16,8 @@ export interface Problem extends Words {
   peakC?: number;
   /** Known only from a lack of readings, which a power cut or a lost connection also explains. */
   fromSilence?: boolean;
+  /** The newest reading from any of the offline `sensors`. Only a later one proves recovery. */
+  lastReadingAt?: number;
 }
 
 export type Verdict = ({ is: 'true'; problem: Problem } | { is: 'false' | 'unknown' }) & {

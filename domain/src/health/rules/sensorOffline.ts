@@ -15,12 +15,13 @@ function lapseOf(scene: Scene, kind: SensorKind) {
   return { kind, ...silence, since: Math.min(silence.since, brokenSince), dueAt, isBroken: true };
 }
 
-/** True if a sensor in `alert.sensorKeys` has no usable reading newer than `alert.startedAt`. */
+/** True if a sensor in `alert.sensorKeys` has had no usable reading since it went offline. */
 function isAwaitingReading({ unit, watch }: Scene, alert: OpenAlert): boolean {
+  const lastReadingAt = alert.lastReadingAt ?? alert.startedAt;
   return SENSOR_KINDS.some((kind) => {
     const sensor = unit.sensors[kind];
     const usableAt = watch.heard[kind]?.usableAt ?? 0;
-    return sensor && alert.sensorKeys.includes(sensor.key) && usableAt <= alert.startedAt;
+    return sensor && alert.sensorKeys.includes(sensor.key) && usableAt <= lastReadingAt;
   });
 }
 
@@ -45,6 +46,7 @@ export const sensorOffline: Rule = {
     const verdict = found({
       severity: 'warning',
       startedAt: Math.min(...offline.map(({ since }) => since)),
+      lastReadingAt: Math.max(...offline.map(({ since }) => since)),
       sensors: offline.map(({ kind }) => kind),
       fromSilence: offline.every(({ isBroken }) => !isBroken),
       ...offlineWords(unit, described, watch.probe.last?.tempC),

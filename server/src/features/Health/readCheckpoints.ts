@@ -47,6 +47,7 @@ const selectSql = (filter: string) => `
          sensor_keys AS "sensorKeys", peak_c AS "peakC", from_silence AS "fromSilence",
          ${epochOf('started_at')} AS "startedAt", ${epochOf('eased_at')} AS "easedAt",
          ${epochOf('first_false_check_at')} AS "firstFalseCheckAt",
+         ${epochOf('last_reading_at')} AS "lastReadingAt",
          awaiting_notice AS "awaitingNotice", ${epochOf('notified_at')} AS "notifiedAt"
        FROM alerts WHERE appliance_id = appliances.id AND state = 'open') alert) AS alerts
   FROM appliances LEFT JOIN watches ON appliance_id = appliances.id

@@ -12,14 +12,14 @@ const CHANGES = `json_to_recordset($changes) AS change (
   id uuid, "applianceId" uuid, "siteId" uuid, kind alert_kind, severity severity, title text,
   message text, advice text, "startedAt" float8, "doorStage" int, "sensorKeys" int[],
   "peakC" float8, "fromSilence" bool, holds bool, "easedAt" float8, "firstFalseCheckAt" float8,
-  "isNews" bool, "clearedAs" text, "needsReview" bool)`;
+  "lastReadingAt" float8, "isNews" bool, "clearedAs" text, "needsReview" bool)`;
 
 const COLUMNS = `severity, title, message, advice, started_at, door_stage, sensor_keys, peak_c,
-  from_silence, holds, eased_at, first_false_check_at, cleared_as`;
+  from_silence, holds, eased_at, first_false_check_at, last_reading_at, cleared_as`;
 
 const VALUES = `change.severity, change.title, change.message, change.advice, ${timeOf('"startedAt"')},
   "doorStage", "sensorKeys", "peakC", "fromSilence", change.holds, ${timeOf('"easedAt"')},
-  ${timeOf('"firstFalseCheckAt"')}, "clearedAs"`;
+  ${timeOf('"firstFalseCheckAt"')}, ${timeOf('"lastReadingAt"')}, "clearedAs"`;
 
 /** A notice that was set aside is looked at again when its alert holds anew, or for a new reason. */
 const UPDATE = `
