@@ -37,7 +37,7 @@ export async function startSmtpInbox() {
 
   return {
     url: `smtp://127.0.0.1:${(socket.address() as AddressInfo).port}`,
-    /** Has the shape of the stand-in's outbox, so that `signIn` and `lastCodeFor` accept it. */
+    /** Has the shape of the stand-in's outbox, so that `signIn` and `findLatestCode` accept it. */
     outbox: { mail },
     stop: () => new Promise<void>((resolve) => server.close(resolve)),
   };

@@ -1,6 +1,7 @@
 import { DAY } from '@pennyfrost/domain/time';
 
-import { lastCodeFor } from '~test/support';
+import { findLatestCode } from '~dev/client';
+import {} from '~test/support';
 
 import { expect, inspect, onShow, openTab, test } from './fixtures';
 import { askForCode, enterCode, press, pressRow, signInOnScreen } from './signIn';
@@ -21,7 +22,7 @@ test('acceptance 1: a new organisation shows "Add your first appliance" and "Set
   await inspect(page, 'sign-in');
   await askForCode(page, 'Sam@Example.com ');
   await inspect(page, 'sign-in-code');
-  await enterCode(page, lastCodeFor(standIn, 'sam@example.com'));
+  await enterCode(page, findLatestCode(standIn, 'sam@example.com'));
 
   await page.getByRole('textbox', { name: 'Organisation name' }).fill('Corner Café');
   await page.getByRole('textbox', { name: 'First site name' }).fill('High Street');
@@ -52,13 +53,13 @@ test('a failure keeps what was typed, and a new code replaces a wrong one', asyn
   await expect(address).toHaveValue(email);
 
   await askForCode(page, email);
-  await enterCode(page, lastCodeFor(standIn, email) === '000000' ? '000001' : '000000');
+  await enterCode(page, findLatestCode(standIn, email) === '000000' ? '000001' : '000000');
   await expect(page.getByText('That code is wrong or has expired')).toBeVisible();
   await inspect(page, 'sign-in-wrong-code');
 
   await press(page, 'Send a new code');
   await expect(page.getByText('A new code is on its way')).toBeVisible();
-  await enterCode(page, lastCodeFor(standIn, email).replace(/^\d{3}/, '$& '));
+  await enterCode(page, findLatestCode(standIn, email).replace(/^\d{3}/, '$& '));
   await expect(dashboard(page)).toBeVisible();
 });
 

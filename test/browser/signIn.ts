@@ -1,4 +1,5 @@
-import { lastCodeFor } from '~test/support';
+import { findLatestCode } from '~dev/client';
+import {} from '~test/support';
 
 export const press = (scope, name) => scope.getByRole('button', { name, exact: true }).click();
 
@@ -19,5 +20,5 @@ export async function enterCode(page, code) {
 /** Signs in as a person would. `inbox` is the stand-in, or an SMTP inbox. */
 export async function signInOnScreen(page, inbox, email) {
   await askForCode(page, email);
-  await enterCode(page, lastCodeFor(inbox, email));
+  await enterCode(page, findLatestCode(inbox, email));
 }

@@ -2,18 +2,17 @@ import { randomUUID } from 'node:crypto';
 
 import { MINUTE } from '@pennyfrost/domain/time';
 
+import { findLatestCode } from '~dev/client';
+
 import { createClient } from './client';
 
 export const newEmail = (name = 'person') => `${name}-${randomUUID().slice(0, 8)}@example.com`;
-
-export const lastCodeFor = (standIn, email) =>
-  standIn.outbox.mail.findLast(({ to }) => to === email).text.match(/\b\d{6}\b/)[0];
 
 /** Signs in by code, and gives a client that renews its token as the clock moves on. */
 export async function signIn(standIn, email = newEmail()) {
   const nobody = createClient(standIn.url);
   await nobody.post('/auth/code', { email });
-  let tokens = nobody.post('/auth/verify', { email, code: lastCodeFor(standIn, email) });
+  let tokens = nobody.post('/auth/verify', { email, code: findLatestCode(standIn, email) });
   let issuedAt = standIn.clock.now();
   await tokens;
 

@@ -2,8 +2,7 @@ import type { Tariff } from '../api';
 import {
   DAY,
   datesIn,
-  dayEnd,
-  dayStart,
+  getDaySpan,
   mergeSpans,
   splitSpan,
   wallClock,
@@ -29,8 +28,7 @@ export function nightSpans(tariffs: Tariff[], range: DateRange, timezone: string
 
     const sinceStart = (clock: number) => (clock - pastMidnight(nightStart) + DAY) % DAY;
     const nightLength = sinceStart(pastMidnight(nightEnd));
-    const day = { from: dayStart(date, timezone), to: dayEnd(date, timezone) };
-    const halfHours = splitSpan(day, HALF_HOUR).filter(
+    const halfHours = splitSpan(getDaySpan(date, timezone), HALF_HOUR).filter(
       ({ from }) => sinceStart(wallClock(from, timezone)) < nightLength,
     );
     return mergeSpans(halfHours).map((span) => ({ ...span, date }));

@@ -4,8 +4,8 @@ import {
   DAY,
   HOUR,
   datesIn,
-  dayEnd,
-  dayStart,
+  getRangeSpan,
+  lengthOf,
   periodRange,
   type DateRange,
   type LocalDate,
@@ -41,7 +41,7 @@ type Comparison = Record<'current' | 'before', Measured>;
 const energyOf = (parts: { energy: Energy }[]) => sumOf(parts, ({ energy }) => energy);
 
 function measurer(range: DateRange, timezone: string) {
-  const length = dayEnd(range.to, timezone) - dayStart(range.from, timezone);
+  const length = lengthOf(getRangeSpan(range, timezone));
   return (appliance: MeteredAppliance): Measured => {
     const days = within(appliance.days, range);
     const coveredMs = Math.min(

@@ -13,6 +13,8 @@ export interface DueAlert {
   isAcknowledged: boolean;
 }
 
+export const SNOOZE_DURATION = 2 * HOUR;
+
 const REMIND_AT = 8 * HOUR;
 const LOOK_AGAIN_AFTER = 5 * SECOND;
 

@@ -10,7 +10,7 @@ import {
   type SiteEnergy,
 } from '../energy';
 import { sumOf } from '../lists';
-import { addDays, DAY, datesIn, dayEnd, dayStart, type DateRange, type LocalDate } from '../time';
+import { addDays, DAY, getDayLengths, type DateRange, type LocalDate } from '../time';
 import type { DayConditions, History, Waste } from './history';
 import { DAYS_TO_COMPARE, hungrier } from './hungrier';
 import { neverStops } from './neverStops';
@@ -54,17 +54,12 @@ export function findSavings(
   conditions: Map<string, Record<LocalDate, DayConditions>>,
   today: LocalDate,
 ): Savings {
-  const lengths = new Map(
-    datesIn(savingsDates(today)).map((date) => [
-      date,
-      dayEnd(date, timezone) - dayStart(date, timezone),
-    ]),
-  );
+  const dayLengths = getDayLengths(savingsDates(today), timezone);
 
   function historyOf(appliance: DescribedAppliance): History {
     const days = appliance.days.flatMap(({ date, energy, energyMs }) => {
       const itsConditions = conditions.get(appliance.id)?.[date];
-      const isWhole = energyMs >= WHOLE_COVERAGE * (lengths.get(date) ?? DAY);
+      const isWhole = energyMs >= WHOLE_COVERAGE * (dayLengths.get(date) ?? DAY);
       return itsConditions && isWhole && energy > NEGLIGIBLE
         ? { date, energy: (energy * DAY) / energyMs, ...itsConditions }
         : [];

@@ -1,6 +1,7 @@
 import moment from 'moment-timezone';
 
 import { DAY, MINUTE } from './durations';
+import { lengthOf, type Span } from './spans';
 
 /** A date on a site's own calendar, as `YYYY-MM-DD`, which sorts as text. */
 export type LocalDate = string;
@@ -43,7 +44,14 @@ export function localTime(date: LocalDate, pastMidnight: number, timezone: strin
 
 export const dayStart = (date: LocalDate, timezone: string): number => localTime(date, 0, timezone);
 
-export const dayEnd = (date: LocalDate, timezone: string): number => localTime(date, DAY, timezone);
+/** From the local midnight that starts `range.from` to the one that ends `range.to`. */
+export const getRangeSpan = (range: DateRange, timezone: string): Span => ({
+  from: dayStart(range.from, timezone),
+  to: localTime(range.to, DAY, timezone),
+});
+
+export const getDaySpan = (date: LocalDate, timezone: string): Span =>
+  getRangeSpan({ from: date, to: date }, timezone);
 
 export const addDays = (date: LocalDate, days: number): LocalDate =>
   utcDate(Date.parse(date) + days * DAY);
@@ -53,3 +61,7 @@ export const dayCount = ({ from, to }: DateRange): number =>
 
 export const datesIn = (range: DateRange): LocalDate[] =>
   Array.from({ length: dayCount(range) }, (_, offset) => addDays(range.from, offset));
+
+/** Milliseconds by date. A day on which the clocks change is not 24 hours long. */
+export const getDayLengths = (range: DateRange, timezone: string): Map<LocalDate, number> =>
+  new Map(datesIn(range).map((date) => [date, lengthOf(getDaySpan(date, timezone))]));

@@ -2,7 +2,8 @@ import { hash } from 'node:crypto';
 
 import { HOUR, MINUTE } from '@pennyfrost/domain/time';
 
-import { createClient, lastCodeFor, signIn, standInPerTest, START } from '~test/support';
+import { findLatestCode } from '~dev/client';
+import { createClient, signIn, standInPerTest, START } from '~test/support';
 
 const standIn = standInPerTest();
 const email = 'sam@example.com';
@@ -15,7 +16,7 @@ const atOnce = (times, call) => Promise.all(Array.from({ length: times }, call))
 
 async function newCode() {
   await post('/auth/code', { email });
-  return lastCodeFor(standIn, email);
+  return findLatestCode(standIn, email);
 }
 
 test('a code works once, even when it is sent many times at once', async () => {
@@ -62,7 +63,7 @@ test('only the newest code works, and only for its own address', async () => {
 
 test('an address and a code are taken as people type them', async () => {
   await post('/auth/code', { email: ' Sam@Example.com\u200b ' });
-  const spaced = lastCodeFor(standIn, email).replace(/^\d{3}/, ' $& ');
+  const spaced = findLatestCode(standIn, email).replace(/^\d{3}/, ' $& ');
   expect(await verify(spaced, 'SAM@example.com')).toBe(200);
 });
 
@@ -96,7 +97,7 @@ test('replies are the same whether or not there is an account', async () => {
       await post('/auth/code', { email: address }),
       await post('/auth/verify', {
         email: address,
-        code: otherThan(lastCodeFor(standIn, address)),
+        code: otherThan(findLatestCode(standIn, address)),
       }),
     ];
     return replies.map(({ status, body }) => ({ status, body }));

@@ -1,6 +1,7 @@
 import { pino } from 'pino';
 
-import { createBusiness, createClient, lastCodeFor, standInPerTest } from '~test/support';
+import { findLatestCode } from '~dev/client';
+import { createBusiness, createClient, standInPerTest } from '~test/support';
 
 let logged = '';
 const standIn = standInPerTest({
@@ -48,7 +49,7 @@ test('no code, token or key reaches the log, even when a mail server quotes the 
       mailer.send(mail).then(() => Promise.reject(new Error(`554 Spam: ${mail.text}`))),
   };
   await send('POST', '/auth/code', { email });
-  const code = lastCodeFor(standIn, email);
+  const code = findLatestCode(standIn, email);
   const tokens = (await send('POST', '/auth/verify', { email, code })).body;
   await send('POST', '/auth/refresh', tokens);
 

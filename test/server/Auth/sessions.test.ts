@@ -1,6 +1,7 @@
 import { DAY, HOUR, MINUTE } from '@pennyfrost/domain/time';
 
-import { createClient, lastCodeFor, standInPerTest } from '~test/support';
+import { findLatestCode } from '~dev/client';
+import { createClient, standInPerTest } from '~test/support';
 
 const standIn = standInPerTest({ settings: { PUBLIC_URL: 'https://fridges.example' } });
 const email = 'sam@example.com';
@@ -14,7 +15,7 @@ const isSignedIn = async (tokens) => (await holding(tokens).send('GET', '/me')).
 
 async function verify(headers = {}) {
   await post('/auth/code', { email });
-  return post('/auth/verify', { email, code: lastCodeFor(standIn, email) }, headers);
+  return post('/auth/verify', { email, code: findLatestCode(standIn, email) }, headers);
 }
 const start = async () => (await verify()).body;
 

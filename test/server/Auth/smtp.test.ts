@@ -1,5 +1,6 @@
 import { createSmtpMailer } from '~server/common/mail';
-import { createBusiness, createClient, lastCodeFor, signIn, standInPerTest } from '~test/support';
+import { findLatestCode } from '~dev/client';
+import { createBusiness, createClient, signIn, standInPerTest } from '~test/support';
 import { startSmtpInbox } from '~dev/harness/smtpInbox';
 
 let inbox;
@@ -20,7 +21,7 @@ test('a code arrives in text and HTML, and signs in', async () => {
       from: 'hello@fridges.example',
       subject: 'Your Pennyfrost sign-in code',
       text: expect.stringContaining('10 minutes'),
-      html: expect.stringContaining(`>${lastCodeFor(inbox, sam.email)}<`),
+      html: expect.stringContaining(`>${findLatestCode(inbox, sam.email)}<`),
     },
   ]);
 });

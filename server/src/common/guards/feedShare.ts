@@ -1,3 +1,5 @@
+import { finished } from 'node:stream';
+
 import type { Request, Response } from 'express';
 
 import { Refusal } from '../http';
@@ -49,8 +51,7 @@ export function admitFeedRequest(
     if (siteBytes > 0) held.bySite.set(siteId, siteBytes);
     else held.bySite.delete(siteId);
   };
-  // The client may have disconnected during the key lookup, in which case 'close' has already fired.
-  if (response.closed) return;
   hold(bytes);
-  response.once('close', () => hold(-bytes));
+  // Unlike a 'close' listener, this also fires if the client disconnected during the key lookup.
+  finished(response, () => hold(-bytes));
 }

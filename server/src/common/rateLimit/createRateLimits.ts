@@ -6,7 +6,7 @@ import { SECOND } from '@pennyfrost/domain/time';
 import type { Database } from '../database';
 import { Refusal } from '../http/refusal';
 import { hashSecret } from '../tokens/secrets';
-import type { RateLimits } from './rateLimits';
+import { RATE_LIMITS, type RateLimits } from './rateLimits';
 
 const tooMany = (wait: number) =>
   new Refusal('rate_limited', `Too many tries. Try again in ${moment.duration(wait).humanize()}.`, {
@@ -17,7 +17,8 @@ const tooMany = (wait: number) =>
 export function createRateLimits({ sequelize }: Database): RateLimits {
   const limiters = new Map<string, RateLimiterPostgres>();
   return {
-    async spend({ name, uses, perSeconds }, key) {
+    async spend(name, key) {
+      const { keyPrefix, uses, windowMs } = RATE_LIMITS[name];
       const limiter =
         limiters.get(name) ??
         new RateLimiterPostgres({
@@ -25,9 +26,9 @@ export function createRateLimits({ sequelize }: Database): RateLimits {
           storeType: 'sequelize',
           tableName: 'rate_limits',
           tableCreated: true,
-          keyPrefix: name,
+          keyPrefix,
           points: uses,
-          duration: perSeconds,
+          duration: windowMs / SECOND,
         });
       limiters.set(name, limiter);
       try {

@@ -9,7 +9,6 @@ import { route } from '~server/common/http';
 import { clientKey } from '~server/common/rateLimit';
 
 import { sendCode } from './codes';
-import { LIMITS } from './limits';
 import { proofForm, proveAddress } from './proof';
 import { renewSession } from './renewSession';
 import { endSession, startSession } from './sessions';
@@ -27,9 +26,9 @@ export const authRoutes = [
     access: anyone,
     body: emailForm,
     async handle({ services, request, body: { email } }) {
-      await services.rateLimits.spend(LIMITS.codesPerClient, clientKey(request));
-      await services.rateLimits.spend(LIMITS.codesPerAddress, email);
-      await services.rateLimits.spend(LIMITS.dailyCodesPerAddress, email);
+      await services.rateLimits.spend('codesPerClient', clientKey(request));
+      await services.rateLimits.spend('codesPerAddress', email);
+      await services.rateLimits.spend('dailyCodesPerAddress', email);
       await sendCode(services, email);
     },
   }),
@@ -42,7 +41,7 @@ export const authRoutes = [
     answer: tokensSchema,
     async handle(call) {
       const { services, request, body } = call;
-      await services.rateLimits.spend(LIMITS.proofsPerClient, clientKey(request));
+      await services.rateLimits.spend('proofsPerClient', clientKey(request));
       const email = await proveAddress(services, body);
       return handOver(call, await startSession(services, email, deviceName(request)));
     },

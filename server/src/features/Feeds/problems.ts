@@ -1,7 +1,8 @@
 import type { FeedProblem } from '@pennyfrost/domain/api';
-import { DAY, isoTime } from '@pennyfrost/domain/time';
+import { DAY } from '@pennyfrost/domain/time';
 
 import { batched } from '~server/common/batched';
+import { isoOf } from '~server/common/database';
 import { perServer, type Services } from '~server/common/services';
 
 const KEPT_PER_SITE = 50;
@@ -73,14 +74,13 @@ export async function recordProblems(services: Services, post: Post): Promise<vo
   );
 }
 
-export async function listProblems(
+export function listProblems(
   { database, clock }: Services,
   siteId: string,
 ): Promise<FeedProblem[]> {
-  const problems = await database.query<Omit<FeedProblem, 'lastAt'> & { lastAt: Date }>(
-    `SELECT source, sender, reason, count, last_at AS "lastAt" FROM feed_problems
+  return database.query<FeedProblem>(
+    `SELECT source, sender, reason, count, ${isoOf('last_at')} AS "lastAt" FROM feed_problems
      WHERE site_id = $siteId AND last_at > $since ORDER BY last_at DESC, sender`,
     { siteId, since: new Date(clock.now() - SHOWN_FOR) },
   );
-  return problems.map((problem) => ({ ...problem, lastAt: isoTime(problem.lastAt) }));
 }

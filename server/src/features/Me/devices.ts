@@ -1,4 +1,5 @@
-import type { DeviceList } from '@pennyfrost/domain/api';
+import type { Device, DeviceList } from '@pennyfrost/domain/api';
+import { isoOf } from '~server/common/database';
 
 import type { Person } from '~server/common/guards';
 import type { Services } from '~server/common/services';
@@ -38,13 +39,11 @@ export async function listDevices(
   { database }: Services,
   { userId, sessionId }: Person,
 ): Promise<DeviceList> {
-  const rows = await database.query<
-    Omit<DeviceList['devices'][number], 'lastUsedAt'> & { lastUsedAt: Date }
-  >(
-    `SELECT id, device_name AS name, last_used_at AS "lastUsedAt", id = $sessionId AS current,
+  const devices = await database.query<Device>(
+    `SELECT id, device_name AS name, ${isoOf('last_used_at')} AS "lastUsedAt", id = $sessionId AS current,
             EXISTS (SELECT FROM devices WHERE session_id = sessions.id) AS "receivesPush"
      FROM sessions WHERE user_id = $userId ORDER BY current DESC, last_used_at DESC`,
     { userId, sessionId },
   );
-  return { devices: rows.map((row) => ({ ...row, lastUsedAt: row.lastUsedAt.toISOString() })) };
+  return { devices };
 }

@@ -1,14 +1,11 @@
 import { snoozeSchema, testAlertSchema, type Snooze } from '@pennyfrost/domain/api';
-import { HOUR } from '@pennyfrost/domain/time';
+import { SNOOZE_DURATION } from '@pennyfrost/domain/notifications';
 
 import { onOrg, onSite, type Member } from '~server/common/guards';
 import { Refusal, route } from '~server/common/http';
 import type { Services } from '~server/common/services';
 
 import { queueNotices } from './queueNotices';
-
-const SNOOZE_FOR = 2 * HOUR;
-const TEST_ALERTS = { name: 'test alerts', uses: 10, perSeconds: 3600 };
 
 async function setSnooze(
   { database }: Services,
@@ -33,7 +30,7 @@ export const notificationRoutes = [
     access: onOrg('snooze'),
     answer: snoozeSchema,
     handle: ({ services, caller }) =>
-      setSnooze(services, caller, new Date(services.clock.now() + SNOOZE_FOR)),
+      setSnooze(services, caller, new Date(services.clock.now() + SNOOZE_DURATION)),
   }),
   route({
     method: 'delete',
@@ -54,7 +51,7 @@ export const notificationRoutes = [
       if (Number(organisation?.snoozeUntil) > services.clock.now()) {
         throw new Refusal('conflict', 'Alerts are snoozed. Cancel the snooze to send a test.');
       }
-      await services.rateLimits.spend(TEST_ALERTS, orgId);
+      await services.rateLimits.spend('testAlertsPerOrganisation', orgId);
       const body = `${email} sent this test. Nothing is wrong: urgent alerts will reach you this way.`;
       const queued = await queueNotices(services, [
         { siteId, title: 'Test alert from Pennyfrost', body, byMail: true },

@@ -6,8 +6,6 @@ import { route } from '~server/common/http';
 
 import { createOrganisation } from './createOrganisation';
 
-const NEW_PER_PERSON = { name: 'organisations', uses: 20, perSeconds: 24 * 60 * 60 };
-
 export const organisationRoutes = [
   route({
     method: 'post',
@@ -17,7 +15,7 @@ export const organisationRoutes = [
     body: organisationForm,
     answer: newOrganisationSchema,
     async handle({ services, caller, body }) {
-      await services.rateLimits.spend(NEW_PER_PERSON, caller.email);
+      await services.rateLimits.spend('organisationsPerUser', caller.email);
       return createOrganisation(services, caller, body);
     },
   }),

@@ -13,8 +13,6 @@ import { associationRoutes } from './associationRoutes';
 import { attestationSchema } from './credentials';
 import { optionsForSigningIn } from './signingIn';
 
-const CHALLENGES_PER_CLIENT = { name: 'challenges-client', uses: 60, perSeconds: 15 * 60 };
-
 const optionsSchema: z.ZodType<{ challenge: string }> = z
   .looseObject({ challenge: z.string() })
   .describe("WebAuthn options in their JSON form, to hand to the device's authenticator");
@@ -34,7 +32,7 @@ export const passkeyRoutes = [
     access: anyone,
     answer: optionsSchema,
     async handle({ services, request }) {
-      await services.rateLimits.spend(CHALLENGES_PER_CLIENT, clientKey(request));
+      await services.rateLimits.spend('challengesPerClient', clientKey(request));
       return optionsForSigningIn(services);
     },
   }),
@@ -45,7 +43,7 @@ export const passkeyRoutes = [
     access: signedIn,
     answer: optionsSchema,
     async handle({ services, caller, request }) {
-      await services.rateLimits.spend(CHALLENGES_PER_CLIENT, clientKey(request));
+      await services.rateLimits.spend('challengesPerClient', clientKey(request));
       return optionsForAdding(services, caller);
     },
   }),

@@ -14,8 +14,6 @@ import { renderTemperaturePdf } from './pdf/temperaturePdf';
 import { readRecord } from './record/readRecord';
 import { streamChunks, type Chunks } from './streamChunks';
 
-const REPORT_RATE_LIMIT = { name: 'reports', uses: 60, perSeconds: 15 * 60 };
-
 const createReportRoute = <Query extends DateRange>(
   report: Report,
   summary: string,
@@ -33,7 +31,7 @@ const createReportRoute = <Query extends DateRange>(
       const today = localDate(services.clock.now(), caller.timezone);
       if (query.from > today)
         throw fieldRefusal('invalid', 'from', 'The first date is in the future.');
-      await services.rateLimits.spend(REPORT_RATE_LIMIT, caller.userId);
+      await services.rateLimits.spend('reportsPerUser', caller.userId);
 
       const site = await services.database.models.Site.findByPk(caller.siteId);
       const covered = { ...query, to: query.to < today ? query.to : today };

@@ -1,7 +1,7 @@
 import { Utils, type Transaction } from 'sequelize';
 
 import { emptySlot } from '@pennyfrost/domain/energy';
-import { datesIn, dayEnd, dayStart, localDate, type Span } from '@pennyfrost/domain/time';
+import { datesIn, getDaySpan, localDate, type Span } from '@pennyfrost/domain/time';
 
 import { timeOf } from '~server/common/database';
 import type { Services } from '~server/common/services';
@@ -102,7 +102,7 @@ export async function saveDays(
   } of pieces) {
     const range = { from: localDate(span.from, timezone), to: localDate(span.to - 1, timezone) };
     for (const date of datesIn(range)) {
-      days.set(id + date, { id, date, from: dayStart(date, timezone), to: dayEnd(date, timezone) });
+      days.set(id + date, { id, date, ...getDaySpan(date, timezone) });
     }
   }
   await database.query(SAVE_DAYS, { days: JSON.stringify([...days.values()]) }, transaction);

@@ -5,17 +5,13 @@ import { notFound } from '~server/common/http';
 import { mailNow } from '~server/common/mail';
 import type { Services } from '~server/common/services';
 
-/** Anyone can start an organisation, so invitations must not become a way to flood an inbox. */
-const PER_SENDER = { name: 'invitations-sender', uses: 100, perSeconds: 24 * 60 * 60 };
-const PER_ADDRESS = { name: 'invitations-address', uses: 5, perSeconds: 60 * 60 };
-
 export async function mailInvitation(
   services: Services,
   sender: Member,
   { email, role }: { email: string; role: Role },
 ): Promise<void> {
-  await services.rateLimits.spend(PER_SENDER, sender.email);
-  await services.rateLimits.spend(PER_ADDRESS, email);
+  await services.rateLimits.spend('invitationsPerSender', sender.email);
+  await services.rateLimits.spend('invitationsPerAddress', email);
   const { name } = await services.database.models.Organisation.findByPk(sender.orgId, {
     rejectOnEmpty: notFound(),
   });

@@ -2,8 +2,7 @@ import type { Sparklines } from '@pennyfrost/domain/api';
 import { chartSteps, HALF_HOUR } from '@pennyfrost/domain/energy';
 import {
   DAY,
-  dayEnd,
-  dayStart,
+  getRangeSpan,
   HOUR,
   lengthOf,
   localDate,
@@ -39,7 +38,7 @@ export async function readSparklines(
 ): Promise<Sparklines> {
   await settleRollUps(services, siteId);
   const range = periodRange(period, localDate(services.clock.now(), timezone));
-  const span = { from: dayStart(range.from, timezone), to: dayEnd(range.to, timezone) };
+  const span = getRangeSpan(range, timezone);
   const { step, rows } = SCALES[period];
 
   const appliances = await services.database.query<{

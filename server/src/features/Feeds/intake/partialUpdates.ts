@@ -1,6 +1,7 @@
 import { offlineLimit, usableValues } from '@pennyfrost/domain/readings';
 import { usualIntervalSeconds } from '@pennyfrost/domain/sensors';
 
+import { epochOf } from '~server/common/database';
 import type { Services } from '~server/common/services';
 
 import type { Values } from '../decoders';
@@ -34,7 +35,7 @@ function carried(last: PlugState | undefined, { ts, family, values }: KeyedDraft
 
 function statesBefore({ database }: Services, plugs: KeyedDraft[]) {
   return database.query<PlugState>(
-    `SELECT key AS "sensorKey", round(extract(epoch FROM ts) * 1000)::float8 AS ts,
+    `SELECT key AS "sensorKey", ${epochOf('ts')} AS ts,
             json_build_object('watts', watts, 'volts', volts, 'relayOn', relay_on) AS "values"
      FROM unnest($keys::int[], $times::timestamptz[]) AS sent (key, time),
        LATERAL (SELECT * FROM readings WHERE sensor_key = key

@@ -4,7 +4,7 @@ import {
   type DescribedAppliance,
   type SiteEnergy,
 } from '@pennyfrost/domain/energy';
-import { datesIn, dayCount, dayEnd, dayStart, type DateRange } from '@pennyfrost/domain/time';
+import { dayCount, getDayLengths, type DateRange } from '@pennyfrost/domain/time';
 
 import { formatApplianceName } from '../labels';
 import { serialiseCsv, type CsvRow } from './serialiseCsv';
@@ -53,9 +53,7 @@ function getMissingDayRows(
 function* generateCostRows(site: SiteEnergy<DescribedAppliance>, range: DateRange): Generator<Row> {
   const { timezone, tariffs, appliances } = site;
   const isPriced = tariffs.length > 0;
-  const dayLengths = new Map(
-    datesIn(range).map((date) => [date, dayEnd(date, timezone) - dayStart(date, timezone)]),
-  );
+  const dayLengths = getDayLengths(range, timezone);
   const total: Amounts = { wattHours: 0, usage: 0, standing: 0, vat: 0 };
 
   for (const { date, appliance, energyMs, wattHours, netPence, vatPence } of costLines(

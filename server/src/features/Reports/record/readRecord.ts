@@ -1,5 +1,5 @@
 import type { TemperatureRecordForm } from '@pennyfrost/domain/schemas';
-import { datesIn, dayEnd, dayStart, type DateRange } from '@pennyfrost/domain/time';
+import { datesIn, getDaySpan, getRangeSpan } from '@pennyfrost/domain/time';
 
 import type { SiteMember } from '~server/common/guards';
 import { notFound } from '~server/common/http';
@@ -35,15 +35,11 @@ export async function readRecord(
   await settleRollUps(services, siteId);
 
   const generatedAt = services.clock.now();
-  const getSpan = ({ from, to }: DateRange) => ({
-    from: dayStart(from, timezone),
-    to: dayEnd(to, timezone),
-  });
-  const calendar = datesIn(dates).map((date) => ({ date, ...getSpan({ from: date, to: date }) }));
+  const calendar = datesIn(dates).map((date) => ({ date, ...getDaySpan(date, timezone) }));
   const appliances: ApplianceRecord[] = [];
   // One at a time, so that a large site holds neither a connection nor the event loop for long.
   for (const id of ids) {
-    const [history] = await readHistory(services, id, dates, getSpan(dates));
+    const [history] = await readHistory(services, id, dates, getRangeSpan(dates, timezone));
     const record = history && buildApplianceRecord(history, calendar, generatedAt);
     if (record) appliances.push(record);
   }
