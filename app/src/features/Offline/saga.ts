@@ -1,4 +1,5 @@
-import { call, put, select, takeEvery } from 'typed-redux-saga';
+import { PERIODS } from '@pennyfrost/domain/time';
+import { all, call, put, select, takeEvery } from 'typed-redux-saga';
 
 import type { CacheStorage } from '~common/services';
 import { selectServerTime } from '~features/Clock';
@@ -35,13 +36,18 @@ export function* offlineSaga(cache: CacheStorage) {
     inMemory.add(key);
   }
 
-  yield* takeEvery(getUsage.matchPending, ({ meta }) => restore(usageKey(meta.arg.originalArgs)));
+  function* restoreCurrentSite() {
+    const siteId = (yield* select(selectPlace))?.site.id;
+    if (!siteId) return;
+    const keys = [siteId, ...PERIODS.map((period) => usageKey({ siteId, period }))];
+    yield* all(keys.map((key) => call(restore, key)));
+  }
+
   yield* takeEvery(getUsage.matchFulfilled, function* ({ meta, payload }) {
     const key = usageKey(meta.arg.originalArgs);
     yield* keep(key, { usage: { [key]: yield* stamp(payload) } });
   });
 
-  yield* takeEvery(getSiteStatus.matchPending, ({ meta }) => restore(meta.arg.originalArgs));
   yield* takeEvery(getSiteStatus.matchFulfilled, function* ({ meta, payload }) {
     const siteId = meta.arg.originalArgs;
     yield* keep(siteId, { status: { [siteId]: yield* stamp(payload) } });
@@ -51,5 +57,9 @@ export function* offlineSaga(cache: CacheStorage) {
     const me = yield* select(selectMe);
     const siteId = (yield* select(selectPlace))?.site.id ?? null;
     if (me) yield* call([cache, 'write'], resumptionKey, { me, siteId } satisfies Resumption);
+    yield* restoreCurrentSite();
   });
+
+  // Restoring before any screen mounts lets the Dashboard's first render include its figures.
+  yield* restoreCurrentSite();
 }

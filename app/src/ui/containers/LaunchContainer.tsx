@@ -2,7 +2,7 @@ import { Roboto_400Regular } from '@expo-google-fonts/roboto/400Regular';
 import { Roboto_500Medium } from '@expo-google-fonts/roboto/500Medium';
 import { Roboto_700Bold } from '@expo-google-fonts/roboto/700Bold';
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import { useFonts } from 'expo-font';
+import { loadAsync, useFonts } from 'expo-font';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, type PropsWithChildren } from 'react';
 import { useSelector } from 'react-redux';
@@ -21,6 +21,8 @@ const fontFiles = {
 };
 
 void preventAutoHideAsync();
+// Starts the loads in parallel with the rest of launch. `useFonts` reports any failure.
+loadAsync(fontFiles).catch(() => undefined);
 
 /** Holds the splash screen until the fonts and the session are ready, then keeps the account fresh. */
 export function LaunchContainer({ children }: PropsWithChildren) {

@@ -1,4 +1,4 @@
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { textVariants, type TextVariant, type Tone } from '~common/theme';
 
@@ -14,12 +14,18 @@ interface TextProps extends NativeTextProps {
 
 export function Text({ variant = 'body', tone = 'main', align, grow, style, ...rest }: TextProps) {
   const color = useInk(tone);
-  const sizing = grow ? { flex: 1 } : { flexShrink: 1 };
+  const sizing = grow ? styles.growing : styles.shrinking;
   return (
     <NativeText
       maxFontSizeMultiplier={2}
-      style={[textVariants[variant], sizing, { color, textAlign: align, minWidth: 0 }, style]}
+      style={[styles[variant], sizing, { color, textAlign: align }, style]}
       {...rest}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  ...textVariants,
+  growing: { flex: 1, minWidth: 0 },
+  shrinking: { flexShrink: 1, minWidth: 0 },
+});

@@ -12,7 +12,7 @@ import { useAddPasskey, usePasskeySupport } from './usePasskeys';
 export function PasskeyOffer() {
   const dispatch = useDispatch();
   const isDue = useSelector(selectOfferIsDue);
-  const isPossible = usePasskeySupport() && isDue;
+  const isPossible = usePasskeySupport({ skip: !isDue }) && isDue;
   const held = usePasskeysQuery(undefined, { skip: !isPossible }).currentData;
   const add = useAddPasskey();
   if (!isPossible || held?.passkeys.length !== 0) return null;

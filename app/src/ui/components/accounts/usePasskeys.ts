@@ -11,13 +11,13 @@ import { useSession } from '~features/Session';
 import { useVerifyMutation } from '~features/SignIn';
 import { useNotice, useServices, useTask } from '~ui/hooks';
 
-/** Undefined until the device has answered. */
-export function usePasskeySupport() {
+/** Undefined until the device has answered. `skip` avoids loading the passkey module. */
+export function usePasskeySupport({ skip = false } = {}) {
   const { passkeys } = useServices();
   const [isAvailable, setIsAvailable] = useState<boolean>();
   useEffect(() => {
-    passkeys.isAvailable().then(setIsAvailable, () => setIsAvailable(false));
-  }, [passkeys]);
+    if (!skip) passkeys.isAvailable().then(setIsAvailable, () => setIsAvailable(false));
+  }, [passkeys, skip]);
   return isAvailable;
 }
 

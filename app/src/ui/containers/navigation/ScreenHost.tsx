@@ -1,6 +1,6 @@
 import { useIsFocused, useRoute } from '@react-navigation/native';
 import { use, useEffect, useMemo, useState } from 'react';
-import { View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { ScreenContext } from '~ui/hooks';
 import type { ScreenDefinition } from '~ui/screens';
@@ -47,5 +47,11 @@ export function ScreenHost({ component: Content, under, needs }: ScreenDefinitio
   }, [Content, needs, paramsKey, under]);
 
   if (under && !isFocused && !draft) return null;
-  return <View style={{ flex: 1, display: isFocused ? 'flex' : 'none' }}>{screen}</View>;
+  return <View style={[styles.screen, !isFocused && styles.inactive]}>{screen}</View>;
 }
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  // On phones the navigator detaches inactive screens. Unlike `display: none`, this keeps their layout.
+  inactive: Platform.select<object>({ web: { contentVisibility: 'hidden' }, default: {} }),
+});
