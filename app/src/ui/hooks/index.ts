@@ -3,6 +3,7 @@ export * from './useNotice';
 export * from './useNow';
 export * from './usePolling';
 export * from './useScreen';
+export * from './useSearch';
 export * from './useServices';
 export * from './useSiteTime';
 export * from './useSnooze';

@@ -15,12 +15,10 @@ interface PanelProps extends PropsWithChildren {
   /** Fills the height of its cell, so that tiles in one row match. */
   stretch?: boolean;
   onPress?: () => void;
-  /** What a screen reader says in place of the content. */
-  label?: string;
 }
 
 export function Panel(props: PanelProps) {
-  const { title, aside, fill = 'plain', gap = 's', stretch, onPress, label, children } = props;
+  const { title, aside, fill = 'plain', gap = 's', stretch, onPress, children } = props;
   const height = stretch && styles.stretched;
 
   const panel = (
@@ -40,7 +38,7 @@ export function Panel(props: PanelProps) {
   );
 
   return onPress ? (
-    <Touchable aria-label={label} onPress={onPress} style={height}>
+    <Touchable onPress={onPress} style={height}>
       {panel}
     </Touchable>
   ) : (

@@ -1,8 +1,7 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
-import { fonts, radius, space, type Tone } from '~common/theme';
+import { fonts, type Tone } from '~common/theme';
 
-import { Block } from './Block';
 import { Text } from './Text';
 
 const fontSizes = { row: 30, tile: 42, hero: 48 };
@@ -16,11 +15,9 @@ interface BigNumberProps {
   unit?: string;
   size?: keyof typeof fontSizes;
   tone?: Tone;
-  /** Sets the number on a filled block. */
-  alarm?: 'warning' | 'urgent';
 }
 
-export function BigNumber({ value, unit, size = 'tile', tone = 'info', alarm }: BigNumberProps) {
+export function BigNumber({ value, unit, size = 'tile', tone = 'info' }: BigNumberProps) {
   const [whole, fraction] = value.split('.');
   const widthScale = Math.min(useWindowDimensions().width / fullSizeWidth, 1);
   const fontSize = Math.floor(fontSizes[size] * widthScale);
@@ -30,23 +27,11 @@ export function BigNumber({ value, unit, size = 'tile', tone = 'info', alarm }: 
     style: { fontFamily, fontSize: fontSize * scale, lineHeight: fontSize * 1.15 },
   });
 
-  const number = (
+  return (
     <Text {...part(1)} numberOfLines={1} adjustsFontSizeToFit>
       {whole}
       {fraction !== undefined && <Text {...part(0.55)}>.{fraction}</Text>}
       {unit !== undefined && <Text {...part(0.42, fonts.regular)}> {unit}</Text>}
     </Text>
   );
-
-  return alarm ? (
-    <Block fill={alarm} style={styles.block}>
-      {number}
-    </Block>
-  ) : (
-    number
-  );
 }
-
-const styles = StyleSheet.create({
-  block: { borderRadius: radius.panel, paddingHorizontal: space.l, paddingVertical: space.s },
-});

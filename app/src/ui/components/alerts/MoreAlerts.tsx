@@ -9,7 +9,7 @@ export function MoreAlerts({ query }: { query: AlertsQuery }) {
     <Row justify="center">
       <Pill
         kind="outlined"
-        label={t('alerts.more')}
+        label={t('common.showMore')}
         busy={query.isFetchingNextPage}
         onPress={() => void query.fetchNextPage()}
       />

@@ -2,8 +2,8 @@ import type { Appliance } from '@pennyfrost/domain/api';
 
 import { t } from '~common/translations';
 import { useDeleteApplianceMutation } from '~features/Appliances';
-import { ConfirmCard, Pill } from '~ui/components';
-import { useDisclosure, useGo, useNotice } from '~ui/hooks';
+import { ConfirmPill } from '~ui/components';
+import { useGo, useNotice } from '~ui/hooks';
 
 interface DeleteApplianceProps {
   appliance: Appliance;
@@ -13,7 +13,6 @@ interface DeleteApplianceProps {
 export function DeleteAppliance({ appliance: { id, name }, onDeleted }: DeleteApplianceProps) {
   const go = useGo();
   const notice = useNotice();
-  const question = useDisclosure();
   const [deleteAppliance] = useDeleteApplianceMutation();
 
   async function confirm() {
@@ -24,18 +23,12 @@ export function DeleteAppliance({ appliance: { id, name }, onDeleted }: DeleteAp
   }
 
   return (
-    <>
-      <Pill kind="text" danger label={t('common.delete')} onPress={question.open} />
-      {question.isOpen && (
-        <ConfirmCard
-          title={t('applianceEdit.delete.title', { name })}
-          message={t('applianceEdit.delete.message')}
-          confirmLabel={t('applianceEdit.delete.confirm')}
-          danger
-          onConfirm={confirm}
-          onClose={question.close}
-        />
-      )}
-    </>
+    <ConfirmPill
+      label={t('common.delete')}
+      title={t('applianceEdit.delete.title', { name })}
+      message={t('applianceEdit.delete.message')}
+      confirmLabel={t('applianceEdit.delete.confirm')}
+      onConfirm={confirm}
+    />
   );
 }

@@ -1,8 +1,9 @@
-import { useState, type PropsWithChildren } from 'react';
+import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { space } from '~common/theme';
 import { t } from '~common/translations';
+import { useSearch } from '~ui/hooks';
 import { Icon, Text, type IconName } from '~ui/presentation';
 
 import { SearchBox } from '../controls';
@@ -24,24 +25,22 @@ interface PickerCardProps<Value> extends PropsWithChildren {
   onClose: () => void;
 }
 
-const searchableFrom = 12;
 const mostShown = 40;
 
 /** A long list gains a search box. Children follow the options, for rows such as "Add a site". */
 export function PickerCard<Value extends string | number | null>(props: PickerCardProps<Value>) {
   const { title, options, onPick, onClose, children } = props;
-  const [search, setSearch] = useState('');
-  const wanted = search.trim().toLowerCase();
-  const matches = options.filter(({ label, detail = '' }) =>
-    `${label} ${detail}`.toLowerCase().includes(wanted),
+  const { isSearchable, matches, inputProps } = useSearch(
+    options,
+    ({ label, detail = '' }) => `${label} ${detail}`,
   );
   const hidden = matches.length - mostShown;
 
   return (
     <BottomCard title={title} onClose={onClose} flush>
-      {options.length >= searchableFrom && (
+      {isSearchable && (
         <View style={styles.inset}>
-          <SearchBox value={search} onChange={setSearch} />
+          <SearchBox {...inputProps} />
         </View>
       )}
       <View role="radiogroup" aria-label={title}>
@@ -59,7 +58,7 @@ export function PickerCard<Value extends string | number | null>(props: PickerCa
           />
         ))}
       </View>
-      {(hidden > 0 || (wanted !== '' && matches.length === 0)) && (
+      {(hidden > 0 || (isSearchable && matches.length === 0)) && (
         <Text variant="detail" tone="muted" style={styles.inset}>
           {hidden > 0 ? t('picker.more', { count: hidden }) : t('picker.noMatch')}
         </Text>

@@ -1,8 +1,8 @@
 import { space } from '~common/theme';
 import { t } from '~common/translations';
 import { useRelearnMutation, useSetLearningMutation } from '~features/Routine';
-import { ConfirmCard, ListRow, SwitchRow } from '~ui/components';
-import { useDisclosure, useNotice, useTask } from '~ui/hooks';
+import { ConfirmRow, SwitchRow } from '~ui/components';
+import { useNotice, useTask } from '~ui/hooks';
 import { Stack } from '~ui/layouts';
 
 export function LearningControls({
@@ -15,13 +15,12 @@ export function LearningControls({
   const [setLearning] = useSetLearningMutation();
   const [relearn] = useRelearnMutation();
   const notice = useNotice();
-  const question = useDisclosure();
   const toggle = useTask(
     (on: boolean) => setLearning({ applianceId, learning: on }).unwrap(),
     notice,
   );
 
-  async function startAfresh() {
+  async function relearnRoutine() {
     await relearn(applianceId).unwrap();
     notice(t('routine.relearn.done'));
   }
@@ -35,19 +34,13 @@ export function LearningControls({
         onChange={toggle.run}
       />
       {learning && (
-        <ListRow
+        <ConfirmRow
           label={t('routine.relearn.action')}
           detail={t('routine.relearn.detail')}
-          onPress={question.open}
-        />
-      )}
-      {question.isOpen && (
-        <ConfirmCard
           title={t('routine.relearn.title')}
           message={t('routine.relearn.message')}
           confirmLabel={t('routine.relearn.action')}
-          onConfirm={startAfresh}
-          onClose={question.close}
+          onConfirm={relearnRoutine}
         />
       )}
     </Stack>

@@ -1,9 +1,9 @@
 import type { LiveAppliance } from '@pennyfrost/domain/api';
 import { formatDuration, formatVolts, formatWatts } from '@pennyfrost/domain/format';
-import { MINUTE } from '@pennyfrost/domain/time';
 
 import type { Tone } from '~common/theme';
 import { t } from '~common/translations';
+import { formatAge } from '~features/Clock';
 import { isRecent, lastHeard } from '~features/Live';
 import { IconText, type IconName } from '~ui/presentation';
 
@@ -33,13 +33,7 @@ function Age({ live, now }: LiveProps) {
       />
     );
   }
-  const age = now - Date.parse(heardAt);
-  return (
-    <IconText
-      icon="clock-outline"
-      text={age < 2 * MINUTE ? t('live.justNow') : t('live.ago', { age: formatDuration(age) })}
-    />
-  );
+  return <IconText icon="clock-outline" text={formatAge(heardAt, now)} />;
 }
 
 /** Power, door, what the unit is doing, and how fresh all that is. */

@@ -1,18 +1,17 @@
 import type { FeedProblem } from '@pennyfrost/domain/api';
 
 import { t } from '~common/translations';
+import { formatAge } from '~features/Clock';
 import { EmptyState, ListRow } from '~ui/components';
 import { useNow } from '~ui/hooks';
 import { Group } from '~ui/layouts';
-
-import { ageOf } from './sensorWords';
 
 export function FeedProblemRow({ problem, now }: { problem: FeedProblem; now: number }) {
   const source = t(`connect.sources.${problem.source}.name`);
   const times = t('feedProblems.times', {
     source,
     count: problem.count,
-    age: ageOf(problem.lastAt, now),
+    age: formatAge(problem.lastAt, now),
   });
   return (
     <ListRow

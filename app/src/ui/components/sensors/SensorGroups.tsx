@@ -1,48 +1,62 @@
 import { useState } from 'react';
 
 import type { Sensor } from '@pennyfrost/domain/api';
-import { foldSensorId } from '@pennyfrost/domain/readings';
-
 import { t } from '~common/translations';
-import { EmptyState, SearchBox } from '~ui/components';
-import { useNow } from '~ui/hooks';
+import { EmptyState, ListRow, SearchBox } from '~ui/components';
+import { useNow, useSearch } from '~ui/hooks';
 import { Group } from '~ui/layouts';
 import { Text } from '~ui/presentation';
 
 import { SensorRow } from './SensorRow';
 
-const searchableFrom = 12;
+/** The list is polled and not virtualised, so a large site's rows are shown a page at a time. */
+const pageSize = 45;
+
+function SensorGroup({ title, sensors }: { title: string; sensors: Sensor[] }) {
+  const now = useNow();
+  const [shownCount, setShownCount] = useState(pageSize);
+  if (sensors.length === 0) return null;
+
+  return (
+    <Group title={title}>
+      {sensors.slice(0, shownCount).map((sensor) => (
+        <SensorRow key={sensor.key} sensor={sensor} now={now} />
+      ))}
+      {sensors.length > shownCount && (
+        <ListRow
+          icon="chevron-down"
+          label={t('common.showMore')}
+          value={t('sensors.shown', { shown: shownCount, total: sensors.length })}
+          trailing={null}
+          onPress={() => setShownCount(shownCount + pageSize)}
+        />
+      )}
+    </Group>
+  );
+}
 
 export function SensorGroups({ sensors }: { sensors: Sensor[] }) {
-  const now = useNow();
-  const [search, setSearch] = useState('');
+  const { isSearchable, matches, inputProps } = useSearch(
+    sensors,
+    ({ sensorId, applianceName }) => `${sensorId} ${applianceName ?? ''}`,
+  );
   if (sensors.length === 0) {
     return (
       <EmptyState icon="access-point" title={t('sensors.empty')} message={t('sensors.emptyHelp')} />
     );
   }
 
-  const matches = sensors
-    .filter(({ sensorId, applianceName }) =>
-      foldSensorId(`${sensorId} ${applianceName ?? ''}`).includes(foldSensorId(search)),
-    )
+  const unlinked = matches.filter(({ applianceId }) => !applianceId);
+  const linked = matches
+    .filter(({ applianceId }) => applianceId)
     .sort((a, b) => (a.applianceName ?? '').localeCompare(b.applianceName ?? ''));
-  const groups = [
-    { title: t('sensors.unlinked'), members: matches.filter(({ applianceId }) => !applianceId) },
-    { title: t('sensors.linked'), members: matches.filter(({ applianceId }) => applianceId) },
-  ].filter(({ members }) => members.length > 0);
 
   return (
     <>
-      {sensors.length >= searchableFrom && <SearchBox value={search} onChange={setSearch} />}
-      {groups.length === 0 && <Text tone="muted">{t('picker.noMatch')}</Text>}
-      {groups.map(({ title, members }) => (
-        <Group key={title} title={title}>
-          {members.map((sensor) => (
-            <SensorRow key={sensor.key} sensor={sensor} now={now} />
-          ))}
-        </Group>
-      ))}
+      {isSearchable && <SearchBox {...inputProps} />}
+      {matches.length === 0 && <Text tone="muted">{t('picker.noMatch')}</Text>}
+      <SensorGroup title={t('sensors.unlinked')} sensors={unlinked} />
+      <SensorGroup title={t('sensors.linked')} sensors={linked} />
     </>
   );
 }

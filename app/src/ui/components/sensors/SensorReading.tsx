@@ -1,12 +1,13 @@
 import type { Sensor } from '@pennyfrost/domain/api';
 
 import { t } from '~common/translations';
+import { formatAge } from '~features/Clock';
 import { concernAbout } from '~features/Sensors';
 import { useNow } from '~ui/hooks';
 import { Panel, Row, Stack } from '~ui/layouts';
 import { BigNumber, Icon, Tag, Text } from '~ui/presentation';
 
-import { ageOf, latestValue, sensorIcons } from './sensorWords';
+import { latestValue, sensorIcons } from './sensorWords';
 
 const FIGURE_AND_UNIT = /^(.*\d) (\S+)$/;
 
@@ -23,7 +24,7 @@ export function SensorReading({ sensor }: { sensor: Sensor }) {
           <BigNumber value={figure} unit={unit} size={sensor.latest ? 'tile' : 'row'} />
           {sensor.latest && (
             <Text variant="detail" tone="muted">
-              {t('sensorEdit.lastHeard', { age: ageOf(sensor.latest.ts, now) })}
+              {t('sensorEdit.lastHeard', { age: formatAge(sensor.latest.ts, now) })}
             </Text>
           )}
           {concern && concern !== 'rare' && (

@@ -1,20 +1,21 @@
 import type { Sensor } from '@pennyfrost/domain/api';
 
 import { t } from '~common/translations';
+import { formatAge } from '~features/Clock';
 import { concernAbout } from '~features/Sensors';
 import { ListRow } from '~ui/components';
 import { useGo } from '~ui/hooks';
 import { Row } from '~ui/layouts';
 import { Icon, Text } from '~ui/presentation';
 
-import { ageOf, latestValue, sensorIcons } from './sensorWords';
+import { latestValue, sensorIcons } from './sensorWords';
 
 export function SensorRow({ sensor, now }: { sensor: Sensor; now: number }) {
   const go = useGo();
   const { key, kind, sensorId, applianceName, latest } = sensor;
   const concern = concernAbout(sensor, now);
   const facts = [
-    latest ? ageOf(latest.ts, now) : t('sensors.notHeard'),
+    latest ? formatAge(latest.ts, now) : t('sensors.notHeard'),
     latest?.batteryPct != null && t('sensors.battery', { percent: latest.batteryPct }),
   ];
   const lines = [

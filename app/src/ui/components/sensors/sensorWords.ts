@@ -1,9 +1,9 @@
 import type { Sensor } from '@pennyfrost/domain/api';
-import { formatCelsius, formatDuration, formatWatts } from '@pennyfrost/domain/format';
+import { formatCelsius, formatWatts } from '@pennyfrost/domain/format';
 import type { SensorKind } from '@pennyfrost/domain/readings';
-import { MINUTE } from '@pennyfrost/domain/time';
 
 import { t } from '~common/translations';
+import { formatAge } from '~features/Clock';
 import type { IconName } from '~ui/presentation';
 
 export const sensorIcons: Record<SensorKind, IconName> = {
@@ -11,11 +11,6 @@ export const sensorIcons: Record<SensorKind, IconName> = {
   door: 'door',
   power: 'power-plug',
 };
-
-export function ageOf(time: string, now: number): string {
-  const age = now - Date.parse(time);
-  return age < MINUTE ? t('sensors.justNow') : t('sensors.ago', { span: formatDuration(age) });
-}
 
 export function latestValue({ latest, faulty }: Sensor): string {
   if (!latest) return t('sensors.notHeard');
@@ -28,4 +23,6 @@ export function latestValue({ latest, faulty }: Sensor): string {
 
 /** "−13.2 °C, 4 min ago". */
 export const valueAndAge = (sensor: Sensor, now: number): string =>
-  sensor.latest ? `${latestValue(sensor)}, ${ageOf(sensor.latest.ts, now)}` : latestValue(sensor);
+  sensor.latest
+    ? `${latestValue(sensor)}, ${formatAge(sensor.latest.ts, now)}`
+    : latestValue(sensor);

@@ -2,15 +2,14 @@ import type { Tariff } from '@pennyfrost/domain/api';
 
 import { t } from '~common/translations';
 import { tariffValues, useRemoveTariffMutation } from '~features/Tariffs';
-import { ConfirmCard, Form, FormActions, Pill } from '~ui/components';
-import { useDisclosure, useGo } from '~ui/hooks';
+import { ConfirmPill, Form, FormActions } from '~ui/components';
+import { useGo } from '~ui/hooks';
 
 import { TariffFields } from './TariffFields';
 import { useTariffForm } from './useTariffForm';
 
 export function TariffCorrection({ tariff, isOnly }: { tariff: Tariff; isOnly: boolean }) {
   const go = useGo();
-  const question = useDisclosure();
   const [removeTariff] = useRemoveTariffMutation();
   const form = useTariffForm(tariffValues(tariff, tariff.validFrom), go.back, tariff.validFrom);
 
@@ -24,18 +23,14 @@ export function TariffCorrection({ tariff, isOnly }: { tariff: Tariff; isOnly: b
     <Form form={form}>
       <TariffFields startHint={t('tariff.start.reprices')} />
       <FormActions>
-        <Pill kind="text" danger label={t('common.remove')} onPress={question.open} />
-      </FormActions>
-      {question.isOpen && (
-        <ConfirmCard
+        <ConfirmPill
+          label={t('common.remove')}
           title={t('tariff.remove.title')}
           message={t(isOnly ? 'tariff.remove.onlyMessage' : 'tariff.remove.message')}
           confirmLabel={t('tariff.remove.confirm')}
-          danger
           onConfirm={remove}
-          onClose={question.close}
         />
-      )}
+      </FormActions>
     </Form>
   );
 }

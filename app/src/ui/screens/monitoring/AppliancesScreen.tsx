@@ -10,10 +10,8 @@ import { rankedBy, usePeriod, type Ranking } from '~features/Usage';
 import { EmptyState, FilterBox, ListScreen, OfflineBanner, PeriodTabs } from '~ui/components';
 import { ApplianceRow, ListTools } from '~ui/components/applianceList';
 import { FirstAppliance } from '~ui/components/dashboard';
-import { usePolling } from '~ui/hooks';
+import { usePolling, useSearch } from '~ui/hooks';
 import { Columns } from '~ui/layouts';
-
-const searchableFrom = 12;
 
 export function AppliancesScreen() {
   const [period] = usePeriod();
@@ -21,11 +19,9 @@ export function AppliancesScreen() {
   const sparklines = useGetSparklinesQuery({ siteId: useSite().id, period });
   const alerts = useAlerts({ state: 'open' }, usePolling(15 * SECOND));
   const [ranking, setRanking] = useState<Ranking>('cost');
-  const [search, setSearch] = useState('');
 
   const all = usage.currentData?.appliances;
-  const isSearchable = (all?.length ?? 0) >= searchableFrom;
-  const wanted = isSearchable ? search.trim().toLowerCase() : '';
+  const { isSearchable, matches, inputProps } = useSearch(all ?? [], ({ name }) => name);
   const noMatch = (
     <EmptyState icon="magnify" title={t('applianceList.noMatch')} message={t('picker.noMatch')} />
   );
@@ -33,12 +29,10 @@ export function AppliancesScreen() {
   return (
     <ListScreen
       queries={[usage, sparklines, alerts]}
-      items={
-        all && rankedBy(ranking, all).filter(({ name }) => name.toLowerCase().includes(wanted))
-      }
+      items={all && rankedBy(ranking, matches)}
       keyOf={({ id }) => id}
       columnWidth={340}
-      empty={wanted ? noMatch : <FirstAppliance />}
+      empty={isSearchable ? noMatch : <FirstAppliance />}
       renderItem={(appliance) => (
         <ApplianceRow
           usage={appliance}
@@ -52,7 +46,7 @@ export function AppliancesScreen() {
         <PeriodTabs />
         {all?.length !== 0 && <ListTools ranking={ranking} onRank={setRanking} />}
       </Columns>
-      {isSearchable && <FilterBox value={search} onChange={setSearch} />}
+      {isSearchable && <FilterBox {...inputProps} />}
     </ListScreen>
   );
 }

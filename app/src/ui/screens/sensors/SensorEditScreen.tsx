@@ -12,8 +12,7 @@ import { useGo, useParams } from '~ui/hooks';
 
 export function SensorEditScreen() {
   const go = useGo();
-  // From a link, the key arrives as text.
-  const sensorKey = Number(useParams<'SensorEdit'>().sensorKey);
+  const { sensorKey } = useParams<'SensorEdit'>();
   const query = useLiveSensors();
   const sensor = query.currentData?.sensors.find(({ key }) => key === sensorKey);
 
