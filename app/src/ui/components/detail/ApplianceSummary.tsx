@@ -4,11 +4,12 @@ import { SECOND } from '@pennyfrost/domain/time';
 import { StyleSheet } from 'react-native';
 
 import { t } from '~common/translations';
+import { getFreshness } from '~features/Live';
 import { useNow } from '~ui/hooks';
 import { Facts, Panel, Row, Stack } from '~ui/layouts';
 import { Text } from '~ui/presentation';
 
-import { LiveFacts, liveFill, LiveTemperature } from '../live';
+import { getLiveFill, LiveFacts, LiveTemperature } from '../live';
 
 export function ApplianceSummary({
   appliance,
@@ -18,11 +19,12 @@ export function ApplianceSummary({
   live: LiveAppliance | undefined;
 }) {
   const now = useNow(5 * SECOND);
+  const liveProps = live && { live, ...getFreshness(live, now) };
   return (
     <Row gap="m" style={styles.summary}>
-      {live && (
-        <Panel fill={liveFill({ live, now })}>
-          <LiveTemperature live={live} now={now} />
+      {liveProps && (
+        <Panel fill={getLiveFill(liveProps)}>
+          <LiveTemperature {...liveProps} />
         </Panel>
       )}
       <Stack gap="xs" grow>
@@ -30,7 +32,7 @@ export function ApplianceSummary({
           <Text variant="heading">{t(`applianceType.${appliance.type}`)}</Text>
           <Text variant="detail">{t('detail.safeRange', { range: formatRange(appliance) })}</Text>
         </Stack>
-        <Facts>{live && <LiveFacts live={live} now={now} />}</Facts>
+        <Facts>{liveProps && <LiveFacts {...liveProps} />}</Facts>
       </Stack>
     </Row>
   );

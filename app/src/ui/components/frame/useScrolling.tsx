@@ -11,10 +11,18 @@ const refetchAll = (queries: Query[]) =>
 
 /** Tabs stay mounted out of sight, so their answers are read again when they come back. */
 function useRefetchOnReturn(queries: Query[]) {
-  const shown = useRef<Query[]>([]);
-  useFocusEffect(useCallback(() => void refetchAll(shown.current), []));
+  const renderedQueries = useRef<Query[]>([]);
+  useFocusEffect(
+    useCallback(() => {
+      // Empty on mount, when each query fetches by itself.
+      const staleQueries = renderedQueries.current;
+      // Waiting a frame lets the tab appear before the refetch renders it again.
+      const frameId = requestAnimationFrame(() => void refetchAll(staleQueries));
+      return () => cancelAnimationFrame(frameId);
+    }, []),
+  );
   useEffect(() => {
-    shown.current = queries;
+    renderedQueries.current = queries;
   });
 }
 

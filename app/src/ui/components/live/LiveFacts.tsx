@@ -1,10 +1,8 @@
 import type { LiveAppliance } from '@pennyfrost/domain/api';
-import { formatDuration, formatVolts, formatWatts } from '@pennyfrost/domain/format';
+import { formatVolts, formatWatts } from '@pennyfrost/domain/format';
 
 import type { Tone } from '~common/theme';
 import { t } from '~common/translations';
-import { formatAge } from '~features/Clock';
-import { isRecent, lastHeard } from '~features/Live';
 import { IconText, type IconName } from '~ui/presentation';
 
 import type { LiveProps } from './LiveProps';
@@ -16,55 +14,43 @@ function describePower({ watts, volts }: LiveAppliance) {
   return figures.filter(Boolean).join(' · ');
 }
 
-function describeDoor({ doorOpen, doorOpenSince }: LiveAppliance, now: number) {
+function describeDoor({ doorOpen }: LiveAppliance, duration: string | null) {
   if (!doorOpen) return doorOpen === null ? '' : t('live.closed');
-  if (!doorOpenSince) return t('live.open');
-  return t('live.openFor', { duration: formatDuration(now - Date.parse(doorOpenSince)) });
-}
-
-function Age({ live, now }: LiveProps) {
-  const heardAt = lastHeard(live);
-  if (!heardAt || !isRecent(heardAt, now)) {
-    const isLinked = Object.values(live.linked).includes(true);
-    return (
-      <IconText
-        icon="cloud-off-outline"
-        text={t(isLinked ? 'live.noRecentData' : 'live.noSensors')}
-      />
-    );
-  }
-  return <IconText icon="clock-outline" text={formatAge(heardAt, now)} />;
+  return duration ? t('live.openFor', { duration }) : t('live.open');
 }
 
 /** Power, door, what the unit is doing, and how fresh all that is. */
-export function LiveFacts({ live, now }: LiveProps) {
+export function LiveFacts({ live, age, doorOpenDuration, isPowerRecent, isDoorRecent }: LiveProps) {
   const { linked, doorOpen, activity } = live;
-  const isHeard = isRecent(lastHeard(live), now);
+  const hasSensors = Object.values(linked).includes(true);
 
-  function reading(icon: IconName, text: string, at: string | null, tone: Tone = 'main') {
+  function renderReading(icon: IconName, text: string, isRecent: boolean, tone: Tone = 'main') {
     if (!text) return <IconText icon={icon} text={t('common.noData')} />;
-    if (isRecent(at, now)) return <IconText icon={icon} text={text} tone={tone} />;
-    return <IconText icon={icon} text={isHeard ? t('live.old', { reading: text }) : text} />;
+    if (isRecent) return <IconText icon={icon} text={text} tone={tone} />;
+    return <IconText icon={icon} text={age ? t('live.old', { reading: text }) : text} />;
   }
 
   return (
     <>
-      {linked.power && reading('lightning-bolt', describePower(live), live.powerAt)}
+      {linked.power && renderReading('lightning-bolt', describePower(live), isPowerRecent)}
       {linked.door &&
-        reading(
+        renderReading(
           doorOpen ? 'door-open' : 'door-closed',
-          describeDoor(live, now),
-          live.doorAt,
+          describeDoor(live, doorOpenDuration),
+          isDoorRecent,
           doorOpen ? 'warning' : 'main',
         )}
-      {activity && isHeard && (
+      {activity && age && (
         <IconText
           icon={activityIcons[activity]}
           tone="info"
           text={t(`live.activity.${activity}`)}
         />
       )}
-      <Age live={live} now={now} />
+      <IconText
+        icon={age ? 'clock-outline' : 'cloud-off-outline'}
+        text={age ?? t(hasSensors ? 'live.noRecentData' : 'live.noSensors')}
+      />
     </>
   );
 }

@@ -1,7 +1,7 @@
 import type { LiveAppliance } from '@pennyfrost/domain/api';
 
-export interface LiveProps {
+import type { Freshness } from '~features/Live';
+
+export interface LiveProps extends Freshness {
   live: LiveAppliance;
-  /** By the server's clock. */
-  now: number;
 }

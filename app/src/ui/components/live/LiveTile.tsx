@@ -1,6 +1,7 @@
+import { memo } from 'react';
+
 import type { Fill } from '~common/theme';
 import { t } from '~common/translations';
-import { isRecent, lastHeard } from '~features/Live';
 import { useGo } from '~ui/hooks';
 import { Panel, Stack } from '~ui/layouts';
 import { SeverityTag, Tag, Text } from '~ui/presentation';
@@ -10,16 +11,16 @@ import type { LiveProps } from './LiveProps';
 import { LiveTemperature } from './LiveTemperature';
 
 /** Grey comes before alarm, so that an old figure is never taken for a current one. */
-export function liveFill({ live, now }: LiveProps): Fill {
-  if (!isRecent(lastHeard(live), now)) return 'stale';
+export function getLiveFill({ live, age }: LiveProps): Fill {
+  if (!age) return 'stale';
   const severity = live.worstAlert?.severity;
   return severity === 'urgent' || severity === 'warning' ? severity : 'plain';
 }
 
-export function LiveTile(props: LiveProps) {
+export const LiveTile = memo(function LiveTile(props: LiveProps) {
   const { id, name, worstAlert, pausedUntil } = props.live;
   const go = useGo();
-  const fill = liveFill(props);
+  const fill = getLiveFill(props);
 
   return (
     <Panel stretch fill={fill} onPress={() => go.to('ApplianceDetail', { applianceId: id })}>
@@ -40,4 +41,4 @@ export function LiveTile(props: LiveProps) {
       )}
     </Panel>
   );
-}
+});

@@ -12,6 +12,7 @@ import { screens } from '~ui/screens';
 
 import { TabButton } from './TabButton';
 import { useDestination } from './useDestination';
+import { usePreloadTabs } from './usePreloadTabs';
 
 const polling = { pollingInterval: 5_000, skipPollingIfUnfocused: true };
 
@@ -20,6 +21,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
   const status = useGetSiteStatusQuery(useSite().id, polling).currentData;
   const shown = screens.find(({ name }) => name === state.routeNames[state.index]);
   useDestination(navigation);
+  usePreloadTabs(navigation);
 
   return (
     <SafeAreaView role="navigation" edges={['bottom', 'left', 'right']} style={styles.bar}>

@@ -2,7 +2,7 @@ import type { LiveAppliance } from '@pennyfrost/domain/api';
 import { SECOND } from '@pennyfrost/domain/time';
 
 import { useSite } from '~features/CurrentSite';
-import { useGetLiveSiteQuery } from '~features/Live';
+import { getFreshness, useGetLiveSiteQuery } from '~features/Live';
 import { ListScreen, StaleBanner } from '~ui/components';
 import { FirstAppliance } from '~ui/components/dashboard';
 import { LiveTile } from '~ui/components/live';
@@ -26,7 +26,7 @@ export function LiveScreen() {
       columnWidth={180}
       minColumns={2}
       empty={<FirstAppliance />}
-      renderItem={(live) => <LiveTile live={live} now={now} />}
+      renderItem={(live) => <LiveTile live={live} {...getFreshness(live, now)} />}
     >
       {site.error && <StaleBanner query={site} />}
     </ListScreen>
