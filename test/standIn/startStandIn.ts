@@ -63,6 +63,8 @@ export async function startStandIn(options: StandInOptions = {}) {
     options: readServerOptions({
       TOKEN_SECRET: randomSecret(),
       PUBLIC_URL: publicUrl,
+      // Checks run only when the clock is advanced, so never between the posts of one upload.
+      BACKLOG_GRACE_SECONDS: '0',
       ...settings,
     }),
   };

@@ -65,9 +65,14 @@ function whenTrue(scene: Scene, facts: AlertFacts, alert: OpenAlert | undefined)
 const checkNumber = (time: number) => Math.floor(time / CHECKS.healthEvery);
 
 function whenFalse(scene: Scene, alert: OpenAlert, isScheduled: boolean): AlertChange[] {
-  const { now, watch } = scene;
+  const { now, watch, readings } = scene;
   if (alert.kind === 'door_open') {
-    return [cleared(scene, { ...alert, easedAt: watch.door?.closedAt ?? now }, 'fixed')];
+    // A backlog can hold later openings too, and the watch keeps only the last close.
+    const firstClose = readings.find(
+      ({ ts, doorOpen }) => doorOpen === false && ts > alert.startedAt,
+    );
+    const easedAt = firstClose?.ts ?? watch.door?.closedAt ?? now;
+    return [cleared(scene, { ...alert, easedAt }, 'fixed')];
   }
   const firstFalseCheckAt = alert.firstFalseCheckAt ?? (isScheduled ? now : null);
   const eased = { ...alert, holds: false, easedAt: alert.easedAt ?? now, firstFalseCheckAt };

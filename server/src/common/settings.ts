@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { SECOND } from '@pennyfrost/domain/time';
+
 const required = (hint: string) => ({ error: `set it to ${hint}` });
 
 const list = z
@@ -17,6 +19,7 @@ const serverOptions = z
     ANDROID_PACKAGE: z.string().optional(),
     ANDROID_CERT_FINGERPRINTS: list,
     READING_RETENTION_MONTHS: z.coerce.number().int().min(2).optional(),
+    BACKLOG_GRACE_SECONDS: z.coerce.number().int().min(0).max(60).default(3),
   })
   .transform((settings) => ({
     tokenSecret: settings.TOKEN_SECRET,
@@ -27,6 +30,7 @@ const serverOptions = z
     androidPackage: settings.ANDROID_PACKAGE,
     androidCertFingerprints: settings.ANDROID_CERT_FINGERPRINTS,
     readingRetentionMonths: settings.READING_RETENTION_MONTHS,
+    backlogGraceMs: settings.BACKLOG_GRACE_SECONDS * SECOND,
   }));
 
 const connections = z.object({

@@ -62,9 +62,19 @@ export function createScene(
     ...overrides,
   };
   const watch = emptyWatch();
-  const readings = linked.flatMap(([kind, series]) => parseSeries(kind, series));
-  observe(watch, unit, readings.filter(({ ts }) => ts <= now).sort(inTimeOrder));
-  return { now, listeningSince: 0, unit, watch: JSON.parse(JSON.stringify(watch)), alerts };
+  const readings = linked
+    .flatMap(([kind, series]) => parseSeries(kind, series))
+    .filter(({ ts }) => ts <= now)
+    .sort(inTimeOrder);
+  observe(watch, unit, readings);
+  return {
+    now,
+    listeningSince: 0,
+    unit,
+    watch: JSON.parse(JSON.stringify(watch)),
+    readings,
+    alerts,
+  };
 }
 
 export const getVerdict = (kind, time, scenario) =>

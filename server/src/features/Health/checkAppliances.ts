@@ -6,6 +6,7 @@ import type { Span } from '@pennyfrost/domain/time';
 import type { Services } from '~server/common/services';
 import { announce, endOutages, lockAlerts } from '~server/features/Notifications';
 
+import { deferBacklogAlerts, type CheckedAppliance } from './deferBacklogAlerts';
 import type { Doubt } from './planReading';
 import { readScenes, type StoredScene } from './readScenes';
 import { saveAlerts, saveLateSpells } from './saveAlerts';
@@ -22,17 +23,8 @@ export interface Subject {
 const placed = ({ unit }: StoredScene, changes: AlertChange[]) =>
   changes.map((change) => ({ ...change, applianceId: unit.id, siteId: unit.siteId }));
 
-function reviewArrivals(
-  services: Services,
-  subjects: Subject[],
-  scenes: StoredScene[],
-  transaction: Transaction,
-) {
-  const arrivals = new Map(subjects.map(({ id, arrived }) => [id, arrived]));
-  const fed = scenes.flatMap((scene) => {
-    const arrived = arrivals.get(scene.unit.id);
-    return arrived ? { scene, arrived } : [];
-  });
+function reviewArrivals(services: Services, checked: CheckedAppliance[], transaction: Transaction) {
+  const fed = checked.flatMap(({ scene, arrived }) => (arrived ? { scene, arrived } : []));
   return saveLateSpells(
     services,
     fed.flatMap(({ scene, arrived }) => placed(scene, lateSpells(scene, scene.ended, arrived))),
@@ -61,12 +53,21 @@ export async function checkAppliances(
     { applianceIds: [...doubts.keys()] },
     { doubts, transaction },
   );
-  const checked = scenes.map((scene) => ({ scene, ...check(scene, isScheduled) }));
+  const arrivals = new Map(subjects.map(({ id, arrived }) => [id, arrived]));
+  const checked = await deferBacklogAlerts(
+    services,
+    scenes.map((scene) => ({
+      scene,
+      arrived: arrivals.get(scene.unit.id),
+      ...check(scene, isScheduled),
+    })),
+    transaction,
+  );
   const changes = checked.flatMap((result) => placed(result.scene, result.changes));
 
   await saveWatches(services, checked, transaction);
   await saveAlerts(services, changes, services.clock.now(), transaction);
-  await reviewArrivals(services, subjects, scenes, transaction);
+  await reviewArrivals(services, checked, transaction);
   await endOutages(services, sitesOf(subjects.filter(({ arrived }) => arrived)), transaction);
   await announce(services, sitesOf(changes.filter(({ holds }) => holds)), transaction);
 }

@@ -92,6 +92,7 @@ function sceneOf(plan: ReadingPlan, readings: Observation[], now: number): Store
     now,
     unit,
     watch,
+    readings,
     alerts: unit.alerts,
     listeningSince: unit.listeningSince,
     ended,
