@@ -1,6 +1,7 @@
 export * from './lateSpells';
 export * from './lifecycle';
 export * from './liveView';
+export { isRoutineDefrost } from './routine/defrosts';
 export * from './routine/explainRoutine';
 export * from './rules';
 export * from './scene';

@@ -133,6 +133,31 @@ test('defrosts are learned from history, shown on Live, and count again with lea
   expect((await freezer.owner.post(`${routine}/relearn`)).learned).toHaveLength(1);
 });
 
+test('history sent in several posts leaves none of its defrosts for review', async () => {
+  const freezer = await watchAppliance(standIn, { type: 'freezer', tempSensorId: 'probe' });
+  const history = probe(START - DAY - HOUR, START, defrosting);
+  await freezer.feed(history.slice(0, 100));
+  expect(await freezer.alerts('review')).not.toEqual([]);
+
+  await freezer.feed(history.slice(100));
+
+  expect(await freezer.alerts('review')).toEqual([]);
+});
+
+test('a late spell warmer than the learned defrosts stays for review', async () => {
+  const freezer = await watchAppliance(standIn, { type: 'freezer', tempSensorId: 'probe' });
+  const history = probe(START - DAY - HOUR, START, (time, index) =>
+    index === 75 ? -2 : defrosting(time, index),
+  );
+
+  await freezer.feed(history.slice(0, 100));
+  await freezer.feed(history.slice(100));
+
+  expect(await freezer.alerts('review')).toMatchObject([
+    { message: expect.stringContaining('peaked at −2.0 °C') },
+  ]);
+});
+
 test('what was learned of rests survives a late reading', async () => {
   const fridge = await watchAppliance(standIn, { plugSensorId: 'plug' });
   await fridge.feed(

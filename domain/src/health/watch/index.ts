@@ -1,4 +1,4 @@
 export * from './observe';
 export * from './watch';
 export { isMasking } from './door';
-export type { EndedExcursion } from './probe';
+export type { EndedExcursion, Warmth } from './probe';

@@ -11,6 +11,7 @@ import type { Doubt } from './planReading';
 import { readScenes, type StoredScene } from './readScenes';
 import { saveAlerts, saveLateSpells } from './saveAlerts';
 import { saveWatches } from './saveWatches';
+import { withdrawRoutineDefrosts } from './withdrawRoutineDefrosts';
 
 export interface Subject {
   id: string;
@@ -68,6 +69,7 @@ export async function checkAppliances(
   await saveWatches(services, checked, transaction);
   await saveAlerts(services, changes, services.clock.now(), transaction);
   await reviewArrivals(services, checked, transaction);
+  await withdrawRoutineDefrosts(services, scenes, transaction);
   await endOutages(services, sitesOf(subjects.filter(({ arrived }) => arrived)), transaction);
   await announce(services, sitesOf(changes.filter(({ holds }) => holds)), transaction);
 }
