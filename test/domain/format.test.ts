@@ -8,6 +8,9 @@ import {
   formatMoment,
   formatPounds,
   formatRange,
+  formatSetting,
+  formatTenths,
+  formatWhole,
 } from '@pennyfrost/domain/format';
 import { DAY, HOUR, MINUTE, SECOND } from '@pennyfrost/domain/time';
 
@@ -46,3 +49,28 @@ test("a time gains its date once the site's day has turned", () => {
     '6 Jul, 23:30',
   );
 });
+
+test.each([
+  ['formatWhole', formatWhole, 0, 0],
+  ['formatTenths', formatTenths, 1, 1],
+  ['formatSetting', formatSetting, 0, 4],
+])(
+  '%s rounds and groups as Intl does',
+  (_, format, minimumFractionDigits, maximumFractionDigits) => {
+    const expected = new Intl.NumberFormat('en-GB', {
+      minimumFractionDigits,
+      maximumFractionDigits,
+    });
+    const values = fc.oneof(
+      fc.double({ min: 0, max: 1e12, noNaN: true }),
+      fc.nat().map((twentieths) => twentieths / 20),
+    );
+
+    fc.assert(
+      fc.property(values, (value) => {
+        expect(format(value)).toBe(expected.format(value));
+      }),
+      { seed: 1, numRuns: 1000 },
+    );
+  },
+);

@@ -1,20 +1,20 @@
-const withPlaces = (fewest: number, most = fewest) => {
-  const digits = new Intl.NumberFormat('en-GB', {
-    minimumFractionDigits: fewest,
-    maximumFractionDigits: most,
-  });
-  return (value: number): string => {
-    const size = digits.format(Math.abs(value));
-    // A value that rounds to nothing has no sign: never "−0.0".
-    return value < 0 && /[1-9]/.test(size) ? `−${size}` : size;
-  };
-};
+import BigNumber from 'bignumber.js';
 
-export const formatWhole = withPlaces(0);
-export const formatTenths = withPlaces(1);
-const formatHundredths = withPlaces(2);
+/** Not `Intl.NumberFormat`, whose first use loads locale data and delays the app's launch. */
+const createFormatter =
+  (decimalPlaces: number, { padded = true } = {}) =>
+  (value: number): string => {
+    const rounded = new BigNumber(value).decimalPlaces(decimalPlaces);
+    const digits = padded ? rounded.abs().toFormat(decimalPlaces) : rounded.abs().toFormat();
+    // A value that rounds to nothing has no sign: never "−0.0".
+    return rounded.isLessThan(0) ? `−${digits}` : digits;
+  };
+
+export const formatWhole = createFormatter(0);
+export const formatTenths = createFormatter(1);
+const formatHundredths = createFormatter(2);
 /** A setting as its owner would write it, with no padding: "5", "−18", "28.62". */
-export const formatSetting = withPlaces(0, 4);
+export const formatSetting = createFormatter(4, { padded: false });
 
 export const formatPounds = (pence: number): string =>
   `${pence < 0 ? '−' : ''}£${formatHundredths(Math.abs(pence) / 100)}`;
