@@ -1,6 +1,7 @@
 import axios, { isAxiosError, type AxiosInstance } from 'axios';
 
 import type { FeedReceipt, NewOrganisation, Tokens } from '@pennyfrost/domain/api';
+import { inBatches } from '@pennyfrost/domain/lists';
 
 import type { Mail } from '~server/common/mail';
 import { MAX_BATCH } from '~server/features/Readings';
@@ -67,8 +68,7 @@ export type Feed = (readings: SentReading[]) => Promise<void>;
 export function feedTo(url: string, feedKey: string): Feed {
   const gateway = createClient(url, async () => feedKey);
   return async (readings) => {
-    for (let at = 0; at < readings.length; at += MAX_BATCH) {
-      const batch = readings.slice(at, at + MAX_BATCH);
+    for (const batch of inBatches(readings, MAX_BATCH)) {
       const [rejected] = (await gateway.post<FeedReceipt>('/readings', batch)).data.rejected;
       if (rejected) throw new PlainError(`A reading was rejected: ${rejected.reason}.`);
     }

@@ -9,7 +9,7 @@ const LOCAL_DATABASE_URL = 'postgres://postgres:postgres@127.0.0.1:5432/pennyfro
 export const configuredDatabaseUrl = (): string => process.env.DATABASE_URL || LOCAL_DATABASE_URL;
 
 /** The address of another database on the same server. */
-export function siblingUrl(databaseUrl: string, name: string): string {
+function siblingUrl(databaseUrl: string, name: string): string {
   const url = new URL(databaseUrl);
   url.pathname = `/${name}`;
   return url.href;

@@ -1,4 +1,4 @@
-import { HOUR, MINUTE, SECOND, addDays, dayStart, localDate } from '@pennyfrost/domain/time';
+import { HOUR, MINUTE, SECOND, getDaySpan, localDate } from '@pennyfrost/domain/time';
 
 import { seededChance, type Chance } from './chance';
 import type { Unit } from './units';
@@ -46,7 +46,7 @@ const delivery = (arrivesAt: number, chance: Chance) =>
 export function planDay(unit: Unit, seed: number, timezone: string, time: number): WorkingDay {
   const date = localDate(time, timezone);
   const weekday = new Date(date).getUTCDay();
-  const endsAt = dayStart(addDays(date, 1), timezone);
+  const endsAt = getDaySpan(date, timezone).to;
   // Counted back from the day's end, since clocks change before opening time.
   const opensAt = endsAt - (24 - OPENS_AT) * HOUR;
 

@@ -8,7 +8,7 @@ import { flagCell, numberCell, timeCell, type Cell } from './cells';
 import { foldHeading, readTable, type Row } from './readTable';
 
 /** The sensors that a recording's readings come from, as an appliance's fields. */
-export const RECORDED_SENSORS = {
+const RECORDED_SENSORS = {
   tempSensorId: 'probe',
   doorSensorId: 'door',
   plugSensorId: 'plug',

@@ -1,7 +1,7 @@
 import type { Alert, AlertPage, Appliance, SiteUsage } from '@pennyfrost/domain/api';
 import { ALERT_STATES } from '@pennyfrost/domain/alerts';
 import { SENSOR_FIELDS } from '@pennyfrost/domain/appliances';
-import { addDays, dayStart, localDate } from '@pennyfrost/domain/time';
+import { getDaySpan, localDate } from '@pennyfrost/domain/time';
 
 import { startStandIn } from '~test/standIn';
 
@@ -52,7 +52,7 @@ export async function replay(readings: SentReading[], options: ReplayOptions = {
     const alerts = await alertHistory(owner, site.id);
 
     // Usage counts whole days, so the last one has to end.
-    standIn.clock.jumpTo(dayStart(addDays(localDate(standIn.clock.now(), timezone), 1), timezone));
+    standIn.clock.jumpTo(getDaySpan(localDate(standIn.clock.now(), timezone), timezone).to);
     await standIn.advance();
     const { data: usage } = await owner.get<SiteUsage>(`/sites/${site.id}/usage?period=30d`);
     return { appliance, usage, alerts, timezone };

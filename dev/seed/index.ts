@@ -1,3 +1,3 @@
-export { LOGINS, SITES } from './business';
+export { LOGINS } from './business';
 export * from './bringUpToDate';
 export type { SiteKitchen } from './openKitchens';

@@ -36,7 +36,7 @@ export const siteStatus = (fields = {}) => ({
 
 const measured = { estimated: false, coverage: 1, changePct: null, yearlyCostPence: null };
 
-export const applianceUsage = (fields = {}) => ({
+const applianceUsage = (fields = {}) => ({
   ...measured,
   id: 'appliance-1',
   name: 'Dairy fridge',

@@ -7,7 +7,7 @@ const VIEWPORTS = [
   { width: 390, height: 844 },
 ];
 
-export async function expectAccessible(page) {
+async function expectAccessible(page) {
   const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
   const findings = violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
@@ -46,7 +46,7 @@ function findClippedText() {
   return clipped;
 }
 
-export const expectNothingClipped = (page) =>
+const expectNothingClipped = (page) =>
   expect.poll(() => page.evaluate(findClippedText)).toEqual([]);
 
 /**
@@ -54,6 +54,7 @@ export const expectNothingClipped = (page) =>
  * SCREENSHOTS set to a folder, it also saves a picture there at each width.
  */
 export async function inspect(page, name) {
+  await page.evaluate(() => document.fonts.ready);
   for (const viewport of VIEWPORTS) {
     await page.setViewportSize(viewport);
     await page.evaluate(

@@ -63,7 +63,7 @@ test.describe('a kitchen with a failing fridge', () => {
 
   test('a Live tile follows a new reading', async ({ page, business, openApp }) => {
     await openApp('live');
-    await expect(page.getByText('Back freezer')).toBeVisible();
+    await expect(onShow(page).getByText('Back freezer')).toBeVisible();
 
     await business.feed(temp('back-freezer-probe', START + 1000, -24.7));
 

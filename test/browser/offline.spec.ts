@@ -5,7 +5,7 @@ import { press } from './signIn';
 const isApiRequest = ({ pathname }) => !pathname.startsWith('/app');
 const getTotal = (page) => onShow(page).getByText('£3.68', { exact: true });
 // After a cold start only the device clock is known, and its date differs from the stand-in's.
-const getBanner = (page) => page.getByText(/^Last updated (7 Jan, )?09:0\d$/);
+const getBanner = (page) => onShow(page).getByText(/^Last updated (7 Jan, )?09:0\d$/);
 
 test.beforeEach(async ({ page, business, openApp, allowConsoleError }) => {
   allowConsoleError(/net::ERR_/);
@@ -55,7 +55,7 @@ test('a request that takes over 10 seconds counts as offline', async ({ page }) 
 test('a screen with no cache offers a retry', async ({ page }) => {
   await page.route(isApiRequest, (route) => route.abort());
   await page.goto('/app/savings');
-  await expect(page.getByText('Could not load this')).toBeVisible();
+  await expect(onShow(page).getByText('Could not load this')).toBeVisible();
   await inspect(page, 'load-error');
 
   await page.unrouteAll();

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { MINUTE } from '@pennyfrost/domain/time';
 
-import { findLatestCode } from '~dev/client';
+import { feedTo, findLatestCode } from '~dev/client';
 
 import { createClient } from './client';
 
@@ -61,11 +61,7 @@ export async function createBusiness(
     },
     /** Posts the readings, then runs the roll-ups, checks and deliveries that they set off. */
     async feed(...readings) {
-      const all = readings.flat(2);
-      for (let at = 0; at < all.length; at += 5000) {
-        const { rejected } = await gateway.post('/readings', all.slice(at, at + 5000));
-        if (rejected.length > 0) throw new Error(`A reading was rejected: ${rejected[0].reason}`);
-      }
+      await feedTo(standIn.url, key)(readings.flat(2));
       await standIn.advance();
     },
     alerts: async (state = 'open') =>

@@ -1,6 +1,6 @@
 import { string } from 'yup';
 
-export const MAX_NAME_LENGTH = 100;
+const MAX_NAME_LENGTH = 100;
 
 /** Zero-width spaces and direction marks, which arrive unseen with pasted text. */
 const INVISIBLE = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;

@@ -1,8 +1,7 @@
 import { MINUTE } from '@pennyfrost/domain/time';
 
+import { createAuthenticator } from '~dev/authenticator';
 import { createClient, signIn, standInPerTest, START } from '~test/support';
-
-import { createAuthenticator } from './authenticator';
 
 const FINGERPRINT = Array(32).fill('FB').join(':');
 const ANDROID_ORIGIN = `android:apk-key-hash:${'-_v7'.repeat(10)}-_s`;

@@ -2,7 +2,7 @@ import type { Me } from '@pennyfrost/domain/api';
 
 import { api } from '~common/api';
 
-export const sessionApi = api.injectEndpoints({
+const sessionApi = api.injectEndpoints({
   endpoints: (build) => ({
     getMe: build.query<Me, void>({ query: () => '/me', providesTags: ['Me'] }),
   }),

@@ -1,2 +1,2 @@
 export { tariffRoutes } from './routes';
-export { TARIFFS_OF_SITE, tariffsOf } from './tariffs';
+export { TARIFFS_OF_SITE } from './tariffs';
