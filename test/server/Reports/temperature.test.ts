@@ -152,3 +152,12 @@ test("a viewer can have one appliance's record, though not another site's", asyn
   expect((await requestRecord(foreignAppliance.id)).status).toBe(404);
   expect((await requestRecord('')).status).toBe(422);
 });
+
+test.each(['冰箱', '냉장고', 'れいぞうこ'])('the PDF prints the name %s', async (name) => {
+  const business = await createBusiness(standIn);
+  await business.addAppliance({ name });
+
+  const [firstPage] = await readPdf(business, '2027-01-07');
+
+  expect(firstPage).toContain(name);
+});

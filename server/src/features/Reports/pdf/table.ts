@@ -1,19 +1,7 @@
 import { sumOf } from '@pennyfrost/domain/lists';
 
-import {
-  COLOURS,
-  PAGE,
-  drawParagraph,
-  setStyle,
-  type Drawing,
-  type PdfDocument,
-  type Style,
-} from './document';
-
-interface StyledText {
-  text: string;
-  style: Style;
-}
+import { COLOURS, PAGE, drawParagraph, type Drawing, type PdfDocument } from './document';
+import { drawText, measureText, type StyledText } from './text';
 
 export const toPlainText = (text: string): StyledText => ({ text, style: 'body' });
 export const toBoldText = (text: string): StyledText => ({ text, style: 'strong' });
@@ -37,9 +25,8 @@ const LINE_HEIGHT = 10;
 
 /** Any two wrapped lines hold more than one line's worth of text, which bounds the height. */
 const estimateMaxHeight = (document: PdfDocument, [{ contentType, width }, paragraphs]: Cell) =>
-  sumOf(paragraphs, ({ text, style }) => {
-    const length =
-      contentType === 'wrappedText' ? setStyle(document, style).widthOfString(text) : 0;
+  sumOf(paragraphs, (paragraph) => {
+    const length = contentType === 'wrappedText' ? measureText(document, paragraph) : 0;
     return LINE_HEIGHT * (1 + 2 * Math.floor(length / (width - 2 * PADDING.x)));
   });
 
@@ -49,13 +36,14 @@ function drawRow(document: PdfDocument, cells: Cell[]): void {
   for (const [layout, paragraphs] of cells) {
     const width = layout.width - 2 * PADDING.x;
     let y = top;
-    for (const { text, style } of paragraphs) {
-      setStyle(document, style);
+    for (const paragraph of paragraphs) {
       if (layout.contentType === 'wrappedText') {
-        y = document.text(text, x, y, { width }).y;
+        drawText(document, paragraph, { x, y, width });
+        y = document.y;
       } else {
-        const indent = layout.contentType === 'number' ? width - document.widthOfString(text) : 0;
-        document.text(text, x + indent, y, { lineBreak: false });
+        const indent =
+          layout.contentType === 'number' ? width - measureText(document, paragraph) : 0;
+        drawText(document, paragraph, { x: x + indent, y, lineBreak: false });
         y += LINE_HEIGHT;
       }
     }
