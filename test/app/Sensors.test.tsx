@@ -133,3 +133,29 @@ test('gives the address and header to paste', async () => {
   expect(await screen.findByText('Bearer secret')).toBeOnTheScreen();
   expect(screen.getByText('https://pennyfrost.test/feeds/chirpstack')).toBeOnTheScreen();
 });
+
+describe('a site with 50 sensors', () => {
+  const manySensors = Array.from({ length: 50 }, (_, index) =>
+    createSensor(index, index === 49 ? 'Chef’s Café' : `probe-${index}`, 'temp', { tempC: 3 }),
+  );
+  const routes = { 'GET /sites/site-1/sensors': { sensors: manySensors } };
+
+  test('lists the last of them after "Show more"', async () => {
+    const { user } = await renderScreen('sensors', routes);
+    expect(await screen.findByText('45 of 50')).toBeOnTheScreen();
+    expect(screen.queryByText('Chef’s Café')).toBeNull();
+
+    await user.press(screen.getByText('Show more'));
+
+    expect(screen.getByText('Chef’s Café')).toBeOnTheScreen();
+  });
+
+  test('has a search that ignores case, accents and apostrophes', async () => {
+    const { user } = await renderScreen('sensors', routes);
+
+    await user.paste(await screen.findByLabelText('Search'), ' chefs  CAFE ');
+
+    expect(screen.getByText('Chef’s Café')).toBeOnTheScreen();
+    expect(screen.queryByText('probe-0')).toBeNull();
+  });
+});

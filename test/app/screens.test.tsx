@@ -36,3 +36,34 @@ test('tapping a notification opens its appliance', async () => {
 
   expect(await screen.findByText('Safe range 0 to 5 °C')).toBeOnTheScreen();
 });
+
+test('a preloaded tab shows its content without waiting for the server', async () => {
+  const { user, server } = await renderApp('dashboard', { routes: siteRoutes });
+  await pass(4_000);
+  await pass();
+  server.routes['GET /sites/site-1/live'] = () => new Promise(() => undefined);
+
+  await user.press(screen.getByRole('tab', { name: 'Live' }));
+
+  expect(screen.getByText('124 W · 239 V')).toBeOnTheScreen();
+});
+
+test('a preloaded tab does not poll until it is selected', async () => {
+  const { server } = await renderApp('dashboard', { routes: siteRoutes });
+  await pass(4_000);
+
+  await pass(30_000);
+
+  expect(server.sent('GET /sites/site-1/live')).toHaveLength(1);
+});
+
+test('a preloaded tab refetches on its first visit', async () => {
+  const { user, server } = await renderApp('dashboard', { routes: siteRoutes });
+  await pass(4_000);
+  await pass();
+
+  await user.press(screen.getByRole('tab', { name: 'Live' }));
+  await pass();
+
+  expect(server.sent('GET /sites/site-1/live')).toHaveLength(2);
+});
