@@ -1,7 +1,7 @@
 import { DAY, HOUR, MINUTE } from '@pennyfrost/domain/time';
 
 import { createKitchen, unit } from '~dev/kitchen';
-import { every, power, START } from '~test/support';
+import { createMeterReadings, START } from '~test/support';
 
 const MIDNIGHT = Date.parse('2027-01-07T00:00:00Z');
 
@@ -10,11 +10,7 @@ export const LONG_NAME = 'Upstairs function room double-door bottle cooler';
 /** Adds an appliance whose plug counted `kwh` yesterday. */
 export async function addMeteredAppliance(business, name, kwh) {
   const appliance = await business.addAppliance({ name, plugSensorId: name });
-  await business.feed(
-    every(HOUR, MIDNIGHT - DAY, MIDNIGHT, (time, hour) =>
-      power(name, time, (kwh * 1000) / 24, { kwhTotal: (kwh * hour) / 24 }),
-    ),
-  );
+  await business.feed(createMeterReadings(name, MIDNIGHT - DAY, MIDNIGHT, (kwh * 1000) / 24));
   return appliance;
 }
 

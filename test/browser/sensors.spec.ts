@@ -4,6 +4,7 @@ import { EUI, mqtt, thingsStack } from '~test/server/Feeds/messages';
 import { createClient, START } from '~test/support';
 
 import { expect, inspect, test } from './fixtures';
+import { LONG_NAME } from './sampleData';
 
 const pressLastButton = (page, name) => page.getByRole('button', { name }).last().click();
 
@@ -91,7 +92,7 @@ test('a busy site shows every sensor, and why messages were rejected', async ({
 }) => {
   await business.addAppliance({ tempSensorId: 'dairy probe', doorSensorId: 'dairy door' });
   await business.addAppliance({
-    name: 'Upstairs function room double-door bottle cooler',
+    name: LONG_NAME,
     plugSensorId: 'shellyplugsg3-aa00bb11cc22',
     doorSensorId: 'A84041000181C4F2',
   });

@@ -28,3 +28,7 @@ test('refuses a short secret without repeating it', () => {
   expect(read).toThrow('at least 32');
   expect(read).not.toThrow('hunter2');
 });
+
+test('waits 3 seconds for the rest of a backlog by default', () => {
+  expect(readSettings(REQUIRED).backlogGraceMs).toBe(3000);
+});

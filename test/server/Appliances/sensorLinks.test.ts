@@ -1,15 +1,9 @@
-import { DAY, HOUR, MINUTE } from '@pennyfrost/domain/time';
+import { DAY, HOUR } from '@pennyfrost/domain/time';
 
-import { createBusiness, every, power, standInPerTest } from '~test/support';
+import { createMeterReadings, createBusiness, standInPerTest } from '~test/support';
 
 const MIDNIGHT = Date.parse('2027-01-07T00:00:00Z');
 const standIn = standInPerTest({ startAt: MIDNIGHT });
-
-/** A constant 1,000 W between `from` and `to`. */
-const createMeterReadings = (sensorId, from, to) =>
-  every(30 * MINUTE, from, to, (time) =>
-    power(sensorId, time, 1000, { kwhTotal: 100 + (time - MIDNIGHT) / HOUR }),
-  );
 
 const getKwhByName = ({ appliances }) =>
   Object.fromEntries(appliances.map(({ name, kwh }) => [name, kwh]));
@@ -55,13 +49,13 @@ test('of several that claim a sensor at once, one gets it', async () => {
 
 test('a first link adopts earlier readings, which stay behind when the sensor moves', async () => {
   const { owner, addAppliance, feed, usage } = await createBusiness(standIn);
-  await feed(createMeterReadings('plug', MIDNIGHT - DAY, MIDNIGHT));
+  await feed(createMeterReadings('plug', MIDNIGHT - DAY, MIDNIGHT, 1000));
   const first = await addAppliance({ name: 'First', plugSensorId: 'plug' });
   await owner.put(`/appliances/${first.id}`, { ...first, plugSensorId: null });
   await addAppliance({ name: 'Second', plugSensorId: 'plug' });
 
   await standIn.advance(DAY);
-  await feed(createMeterReadings('plug', MIDNIGHT, MIDNIGHT + 5 * HOUR));
+  await feed(createMeterReadings('plug', MIDNIGHT, MIDNIGHT + 5 * HOUR, 1000));
 
   expect(getKwhByName(await usage('7d'))).toEqual({ First: 24, Second: 5 });
 });
@@ -70,8 +64,8 @@ test('a replacement adopts readings only from where the old sensor stopped', asy
   const { owner, addAppliance, feed, usage } = await createBusiness(standIn);
   const fridge = await addAppliance({ plugSensorId: 'old' });
   await feed(
-    createMeterReadings('old', MIDNIGHT - DAY, MIDNIGHT - 6 * HOUR),
-    createMeterReadings('new', MIDNIGHT - 12 * HOUR, MIDNIGHT),
+    createMeterReadings('old', MIDNIGHT - DAY, MIDNIGHT - 6 * HOUR, 1000),
+    createMeterReadings('new', MIDNIGHT - 12 * HOUR, MIDNIGHT, 1000),
   );
 
   await owner.put(`/appliances/${fridge.id}`, { ...fridge, plugSensorId: 'new' });
@@ -81,7 +75,7 @@ test('a replacement adopts readings only from where the old sensor stopped', asy
 
 test('correcting a mistyped ID adopts everything', async () => {
   const { owner, addAppliance, feed, usage } = await createBusiness(standIn);
-  await feed(createMeterReadings('plug', MIDNIGHT - DAY, MIDNIGHT));
+  await feed(createMeterReadings('plug', MIDNIGHT - DAY, MIDNIGHT, 1000));
   const fridge = await addAppliance({ plugSensorId: 'pulg' });
 
   await owner.put(`/appliances/${fridge.id}`, { ...fridge, plugSensorId: 'plug' });
@@ -92,7 +86,7 @@ test('correcting a mistyped ID adopts everything', async () => {
 test("deleting frees an appliance's sensors, and its energy is still counted once", async () => {
   const { owner, addAppliance, feed, usage } = await createBusiness(standIn);
   const fridge = await addAppliance({ plugSensorId: 'plug' });
-  await feed(createMeterReadings('plug', MIDNIGHT - DAY, MIDNIGHT));
+  await feed(createMeterReadings('plug', MIDNIGHT - DAY, MIDNIGHT, 1000));
 
   await owner.delete(`/appliances/${fridge.id}`);
   await addAppliance({ name: 'New fridge', plugSensorId: 'plug' });

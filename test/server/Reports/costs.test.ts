@@ -1,22 +1,20 @@
-import { DAY, HOUR } from '@pennyfrost/domain/time';
+import { DAY } from '@pennyfrost/domain/time';
 
-import { createBusiness, every, power, standInPerTest } from '~test/support';
+import { createMeterReadings, createBusiness, standInPerTest } from '~test/support';
 
 import { readCsv, getReportPath } from './readReports';
 
 const standIn = standInPerTest();
 const MIDNIGHT = Date.parse('2027-01-07T00:00:00Z');
 
-const createMeterReadings = (sensorId, kwhPerDay, days = 1) =>
-  every(HOUR, MIDNIGHT - days * DAY, MIDNIGHT, (time, hours) =>
-    power(sensorId, time, (kwhPerDay * 1000) / 24, { kwhTotal: (kwhPerDay * hours) / 24 }),
-  );
+const createDailyReadings = (sensorId, kwhPerDay, days = 1) =>
+  createMeterReadings(sensorId, MIDNIGHT - days * DAY, MIDNIGHT, (kwhPerDay * 1000) / 24);
 
 test('sets kWh, net, standing charge and VAT apart, as Excel reads them', async () => {
   const business = await createBusiness(standIn, { siteName: 'Sam’s Café/Bar' });
   await business.setTariff();
   await business.addAppliance({ plugSensorId: 'plug' });
-  await business.feed(createMeterReadings('plug', 10));
+  await business.feed(createDailyReadings('plug', 10));
 
   const { headers, body } = await business.owner.send(
     'GET',
@@ -56,7 +54,7 @@ test("the lines add up to the app's total, across tariffs, night rates and a del
     plugs.map((name) => business.addAppliance({ name, plugSensorId: name })),
   );
   await business.feed(
-    plugs.map((plug, index) => createMeterReadings(plug, 0.013 + index * 1.377, 30)),
+    plugs.map((plug, index) => createDailyReadings(plug, 0.013 + index * 1.377, 30)),
   );
   await business.owner.delete(`/appliances/${first.id}`);
 
@@ -76,7 +74,7 @@ test('says where data or a tariff is missing, rather than showing nothing to pay
   const business = await createBusiness(standIn);
   await business.addAppliance({ plugSensorId: 'plug' });
   await business.addAppliance({ name: 'Wine cooler' });
-  await business.feed(createMeterReadings('plug', 10, 0.5));
+  await business.feed(createDailyReadings('plug', 10, 0.5));
 
   const rows = await readCsv(business, 'costs.csv', '2027-01-04', '2027-01-06');
 

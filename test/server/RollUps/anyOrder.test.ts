@@ -74,6 +74,6 @@ test('readings that are late, shuffled and repeated roll up as they would in ord
         inBatches([...all.sort((a, b) => a.arrival - b.arrival), ...all.slice(0, 3)], 3);
       expect(await rollUp(steps, shuffled)).toEqual(atOnce);
     }),
-    { seed: 7, numRuns: Number(process.env.RUNS ?? 8), endOnFailure: true },
+    { seed: 7, numRuns: Number(process.env.PROPERTY_RUNS ?? 8), endOnFailure: true },
   );
 });

@@ -1,14 +1,18 @@
 import { DAY, HOUR, MINUTE } from '@pennyfrost/domain/time';
 
-import { createBusiness, door, every, power, standInPerTest, START, temp } from '~test/support';
+import {
+  createMeterReadings,
+  createBusiness,
+  door,
+  every,
+  power,
+  standInPerTest,
+  START,
+  temp,
+} from '~test/support';
 
 const standIn = standInPerTest();
 const TODAY = Date.parse('2027-01-07T00:00:00Z');
-
-const steady = (plug, from, to, watts) =>
-  every(HOUR, from, to, (time, hour) =>
-    power(plug, time, watts, { kwhTotal: 50 + (watts * hour) / 1000 }),
-  );
 
 async function meteredFridge(tariff = {}) {
   const business = await createBusiness(standIn);
@@ -18,7 +22,7 @@ async function meteredFridge(tariff = {}) {
 
 test('thirty days of 367.5p are £110.25, not thirty rounded days', async () => {
   const business = await meteredFridge();
-  await business.feed(steady('plug', TODAY - 30 * DAY, TODAY, 10_000 / 24));
+  await business.feed(createMeterReadings('plug', TODAY - 30 * DAY, TODAY, 10_000 / 24));
 
   const usage = await business.usage('30d');
   expect(usage).toMatchObject({
@@ -33,7 +37,7 @@ test('thirty days of 367.5p are £110.25, not thirty rounded days', async () => 
 test('the standing charge runs from the first data, and a partial period says so', async () => {
   const business = await meteredFridge();
   await business.addAppliance({ name: 'Unmetered' });
-  await business.feed(steady('plug', TODAY - 2 * DAY, TODAY, 100));
+  await business.feed(createMeterReadings('plug', TODAY - 2 * DAY, TODAY, 100));
 
   expect(await business.usage('7d')).toMatchObject({
     standingChargePence: 105,
@@ -49,7 +53,7 @@ test('each day is priced by its own tariff, and back-dating one reprices', async
     standingChargePencePerDay: 0,
     validFrom: '2027-01-03',
   });
-  await business.feed(steady('plug', TODAY - 7 * DAY, TODAY, 1000 / 24));
+  await business.feed(createMeterReadings('plug', TODAY - 7 * DAY, TODAY, 1000 / 24));
   expect((await business.usage('7d')).costPence).toBe(7 * 30);
 
   await business.setTariff({
@@ -91,7 +95,7 @@ test.each([
 test('a night that spans midnight, and the levy, are priced before VAT', async () => {
   const night = { nightRatePence: 12.5, nightStart: '23:00', nightEnd: '06:00' };
   const business = await meteredFridge({ ...night, levyPence: 0.801, vatPercent: 20 });
-  await business.feed(steady('plug', TODAY - DAY, TODAY, 1000));
+  await business.feed(createMeterReadings('plug', TODAY - DAY, TODAY, 1000));
 
   // (7 × 12.5 + 17 × 30 + 24 × 0.801 + 50) × 1.2 = 800.0688
   expect((await business.usage()).costPence).toBe(800);
@@ -111,7 +115,10 @@ test('today so far grows with the clock while the last watts hold, and never run
 
 test('late readings count as soon as they are acknowledged', async () => {
   const business = await meteredFridge();
-  await business.gateway.post('/readings', steady('plug', TODAY - 14 * DAY, TODAY, 100));
+  await business.gateway.post(
+    '/readings',
+    createMeterReadings('plug', TODAY - 14 * DAY, TODAY, 100),
+  );
   expect(await business.usage('7d')).toMatchObject({ kwh: 16.8, changePct: 0 });
 });
 
@@ -138,7 +145,7 @@ test('temperature is weighted by time, and only a change to open is an opening',
 test('history stays with an appliance when its plug moves, and with the site when it is deleted', async () => {
   const business = await createBusiness(standIn);
   await business.setTariff();
-  await business.feed(steady('plug', TODAY - DAY, START, 100));
+  await business.feed(createMeterReadings('plug', TODAY - DAY, START, 100));
   const old = await business.addAppliance({ name: 'Old', plugSensorId: 'plug' });
   await business.owner.put(`/appliances/${old.id}`, { ...old, plugSensorId: null });
   await business.addAppliance({ name: 'New', plugSensorId: 'plug' });
@@ -159,7 +166,7 @@ test.each(['America/New_York', 'Asia/Kathmandu'])(
   'moving a site to %s divides its days anew',
   async (timezone) => {
     const business = await meteredFridge();
-    await business.feed(steady('plug', TODAY - 3 * DAY, START, 100));
+    await business.feed(createMeterReadings('plug', TODAY - 3 * DAY, START, 100));
     await business.owner.put(`/sites/${business.site.id}`, { name: 'Abroad', timezone });
 
     const [day, week] = [await business.usage(), await business.usage('7d')];
