@@ -65,13 +65,11 @@ function whenTrue(scene: Scene, facts: AlertFacts, alert: OpenAlert | undefined)
 const checkNumber = (time: number) => Math.floor(time / CHECKS.healthEvery);
 
 function whenFalse(scene: Scene, alert: OpenAlert, isScheduled: boolean): AlertChange[] {
-  const { now, watch, readings } = scene;
+  const { now, watch, doorClosedTimes } = scene;
   if (alert.kind === 'door_open') {
     // A backlog can hold later openings too, and the watch keeps only the last close.
-    const firstClose = readings.find(
-      ({ ts, doorOpen }) => doorOpen === false && ts > alert.startedAt,
-    );
-    const easedAt = firstClose?.ts ?? watch.door?.closedAt ?? now;
+    const firstClosedAt = doorClosedTimes.find((time) => time > alert.startedAt);
+    const easedAt = firstClosedAt ?? watch.door?.closedAt ?? now;
     return [cleared(scene, { ...alert, easedAt }, 'fixed')];
   }
   const firstFalseCheckAt = alert.firstFalseCheckAt ?? (isScheduled ? now : null);

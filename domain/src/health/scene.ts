@@ -2,7 +2,7 @@ import type { AlertKind, Severity } from '../alerts';
 import type { SensorKind } from '../readings';
 import { staleAfter, type Unit } from './unit';
 import type { Verdict, Words } from './verdict';
-import type { Observation, Watch } from './watch';
+import type { Watch } from './watch';
 
 /** The part of an alert that the checks decide. */
 export interface AlertFacts extends Words {
@@ -34,8 +34,8 @@ export interface Scene {
   listeningSince: number;
   unit: Unit;
   watch: Watch;
-  /** The readings added to `watch` since its checkpoint, oldest first. */
-  readings: Observation[];
+  /** The times since the checkpoint at which the door reported closed, oldest first. */
+  doorClosedTimes: number[];
   alerts: OpenAlert[];
 }
 

@@ -1,4 +1,10 @@
-import { emptyWatch, inTimeOrder, observe, RULES } from '@pennyfrost/domain/health';
+import {
+  emptyWatch,
+  getDoorClosedTimes,
+  inTimeOrder,
+  observe,
+  RULES,
+} from '@pennyfrost/domain/health';
 import { usableValues } from '@pennyfrost/domain/readings';
 import { MINUTE, SECOND } from '@pennyfrost/domain/time';
 
@@ -72,7 +78,7 @@ export function createScene(
     listeningSince: 0,
     unit,
     watch: JSON.parse(JSON.stringify(watch)),
-    readings,
+    doorClosedTimes: getDoorClosedTimes(readings),
     alerts,
   };
 }

@@ -1,6 +1,7 @@
 import type { Transaction } from 'sequelize';
 
 import {
+  getDoorClosedTimes,
   inTimeOrder,
   observe,
   OBSERVED_FIELDS,
@@ -92,7 +93,7 @@ function sceneOf(plan: ReadingPlan, readings: Observation[], now: number): Store
     now,
     unit,
     watch,
-    readings,
+    doorClosedTimes: getDoorClosedTimes(readings),
     alerts: unit.alerts,
     listeningSince: unit.listeningSince,
     ended,
