@@ -1,8 +1,7 @@
 import { MINUTE } from '@pennyfrost/domain/time';
 
+import { createAuthenticator } from '~dev/authenticator';
 import { createBusiness, signIn, standInPerTest, START } from '~test/support';
-
-import { createAuthenticator } from '../Passkeys/authenticator';
 
 const standIn = standInPerTest();
 
