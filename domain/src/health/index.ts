@@ -1,3 +1,4 @@
+export * from './advanceScene';
 export * from './lateSpells';
 export * from './lifecycle';
 export * from './liveView';

@@ -1,4 +1,5 @@
 import type { AlertKind, Clearing } from '../alerts';
+import { maxOrNull } from '../lists';
 import { RULES } from './rules';
 import type { AlertFacts, OpenAlert, Rule, Scene } from './scene';
 import { CHECKS } from './thresholds';
@@ -30,9 +31,14 @@ export function cleared({ unit, now }: Scene, alert: AlertFacts, clearedAs: Clea
   return { ...alert, ...words, holds: false, clearedAs, needsReview };
 }
 
-export function factsOf({ unit }: Scene, { kind, needs }: Rule, problem: Problem): AlertFacts {
+export function factsOf(
+  { unit, watch }: Scene,
+  { kind, needs }: Rule,
+  problem: Problem,
+): AlertFacts {
   const { sensors = needs, ...described } = problem;
-  const defaults = { doorStage: 0, peakC: null, fromSilence: false, lastReadingAt: null };
+  const lastReadingAt = maxOrNull(needs.map((sensor) => watch.heard[sensor]?.heardAt));
+  const defaults = { doorStage: 0, peakC: null, fromSilence: false, lastReadingAt };
   const sensorKeys = sensors.flatMap((sensor) => unit.sensors[sensor]?.key ?? []);
   const holding = { holds: true, easedAt: null, firstFalseCheckAt: null };
   return { kind, ...defaults, ...described, sensorKeys, ...holding };
@@ -47,13 +53,12 @@ function whenTrue(scene: Scene, facts: AlertFacts, alert: OpenAlert | undefined)
   ) {
     return [...whenFalse(scene, alert, false), { ...facts, isNews: true }];
   }
-  const peaks = [facts.peakC, alert.peakC].filter((peakC) => peakC !== null);
   return [
     {
       ...alert,
       ...facts,
       startedAt: Math.min(facts.startedAt, alert.startedAt),
-      peakC: peaks.length > 0 ? Math.max(...peaks) : null,
+      peakC: maxOrNull([facts.peakC, alert.peakC]),
       ...((facts.doorStage > alert.doorStage ||
         facts.sensorKeys.some((key) => !alert.sensorKeys.includes(key))) && {
         isNews: true,
@@ -65,11 +70,9 @@ function whenTrue(scene: Scene, facts: AlertFacts, alert: OpenAlert | undefined)
 const checkNumber = (time: number) => Math.floor(time / CHECKS.healthEvery);
 
 function whenFalse(scene: Scene, alert: OpenAlert, isScheduled: boolean): AlertChange[] {
-  const { now, watch, doorClosedTimes } = scene;
+  const { now, watch } = scene;
   if (alert.kind === 'door_open') {
-    // A backlog can hold later openings too, and the watch keeps only the last close.
-    const firstClosedAt = doorClosedTimes.find((time) => time > alert.startedAt);
-    const easedAt = firstClosedAt ?? watch.door?.closedAt ?? now;
+    const easedAt = alert.easedAt ?? watch.door?.closedAt ?? now;
     return [cleared(scene, { ...alert, easedAt }, 'fixed')];
   }
   const firstFalseCheckAt = alert.firstFalseCheckAt ?? (isScheduled ? now : null);
@@ -126,6 +129,6 @@ export function check(scene: Scene, isScheduled: boolean): CheckResult {
     changes.push(...follow(scene, rule, verdict, alert, isScheduled));
   }
 
-  const unchanged = new Set(alerts.map((alert) => JSON.stringify(alert)));
+  const unchanged = new Set(scene.storedAlerts.map((alert) => JSON.stringify(alert)));
   return { changes: changes.filter((change) => !unchanged.has(JSON.stringify(change))), dueAt };
 }

@@ -13,6 +13,7 @@ export interface AlertFacts extends Words {
   sensorKeys: number[];
   peakC: number | null;
   fromSilence: boolean;
+  /** The newest reading from its sensors when it was last true. Only a later one proves recovery. */
   lastReadingAt: number | null;
   /** Whether its condition was true when last judged. */
   holds: boolean;
@@ -34,9 +35,9 @@ export interface Scene {
   listeningSince: number;
   unit: Unit;
   watch: Watch;
-  /** The times since the checkpoint at which the door reported closed, oldest first. */
-  doorClosedTimes: number[];
   alerts: OpenAlert[];
+  /** `alerts` as they were loaded, before any readings were added. */
+  storedAlerts: OpenAlert[];
 }
 
 export interface Rule {

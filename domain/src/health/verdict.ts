@@ -16,7 +16,7 @@ export interface Problem extends Words {
   peakC?: number;
   /** Known only from a lack of readings, which a power cut or a lost connection also explains. */
   fromSilence?: boolean;
-  /** The newest reading from any of the offline `sensors`. Only a later one proves recovery. */
+  /** Defaults to the newest reading from the sensors that the rule needs. */
   lastReadingAt?: number;
 }
 

@@ -4,6 +4,11 @@ export const sumOf = <Item>(items: readonly Item[], size: (item: Item) => number
 export const meanOf = <Item>(items: readonly Item[], size: (item: Item) => number): number =>
   sumOf(items, size) / items.length;
 
+export function maxOrNull(values: readonly (number | null | undefined)[]): number | null {
+  const numbers = values.filter((value) => typeof value === 'number');
+  return numbers.length > 0 ? Math.max(...numbers) : null;
+}
+
 export function groupBy<Item, Key>(items: readonly Item[], keyOf: (item: Item) => Key) {
   const groups = new Map<Key, Item[]>();
   for (const item of items) {

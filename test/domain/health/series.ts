@@ -1,10 +1,4 @@
-import {
-  emptyWatch,
-  getDoorClosedTimes,
-  inTimeOrder,
-  observe,
-  RULES,
-} from '@pennyfrost/domain/health';
+import { emptyWatch, inTimeOrder, observe, RULES } from '@pennyfrost/domain/health';
 import { usableValues } from '@pennyfrost/domain/readings';
 import { MINUTE, SECOND } from '@pennyfrost/domain/time';
 
@@ -78,8 +72,8 @@ export function createScene(
     listeningSince: 0,
     unit,
     watch: JSON.parse(JSON.stringify(watch)),
-    doorClosedTimes: getDoorClosedTimes(readings),
     alerts,
+    storedAlerts: alerts,
   };
 }
 

@@ -8,7 +8,7 @@ const [FIRST_STAGE] = DOOR.stages;
 export const doorOpen: Rule = {
   kind: 'door_open',
   needs: ['door'],
-  judge({ now, listeningSince, unit, watch: { door } }) {
+  judge({ now, listeningSince, unit, watch: { door } }, alert) {
     if (!door) return UNKNOWN;
     if (!door.isOpen) return FALSE;
 
@@ -16,7 +16,7 @@ export const doorOpen: Rule = {
     const doorStage = DOOR.stages.findLastIndex(({ after }) => openFor >= after);
     const [stage, next] = [DOOR.stages[doorStage], DOOR.stages[doorStage + 1]];
     const nextAt = next && door.since + next.after;
-    if (!stage) return { ...FALSE, dueAt: nextAt };
+    if (!stage) return { ...(alert?.startedAt === door.since ? UNKNOWN : FALSE), dueAt: nextAt };
 
     // It may have shut while the server was down, so its gateway gets time to say so.
     const dueAt = door.heardAt < listeningSince ? listeningSince + FIRST_STAGE.after : now;

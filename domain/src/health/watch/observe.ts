@@ -53,9 +53,6 @@ function observeTemperature(watch: Watch, unit: Unit, ts: number, tempC: number)
   return ended;
 }
 
-export const getDoorClosedTimes = (readings: Observation[]): number[] =>
-  readings.filter(({ doorOpen }) => doorOpen === false).map(({ ts }) => ts);
-
 /** Carries a watch on through readings in time order, and gives the excursions that ended. */
 export function observe(watch: Watch, unit: Unit, readings: Observation[]): EndedExcursion[] {
   const endings: EndedExcursion[] = [];

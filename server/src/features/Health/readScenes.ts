@@ -1,9 +1,8 @@
 import type { Transaction } from 'sequelize';
 
 import {
-  getDoorClosedTimes,
+  advanceScene,
   inTimeOrder,
-  observe,
   OBSERVED_FIELDS,
   type EndedExcursion,
   type Observation,
@@ -76,29 +75,16 @@ function sceneOf(plan: ReadingPlan, readings: Observation[], now: number): Store
   const { checkpoint: unit, watch, isReplay } = plan;
   const through = getCheckpointTime(plan, readings.sort(inTimeOrder), now);
   const checkpointedReadings = readings.filter(({ ts }) => ts <= through);
-  const ended = observe(watch, unit, checkpointedReadings);
+  const { alerts, listeningSince } = unit;
+  const scene = { now, unit, watch, alerts, storedAlerts: alerts, listeningSince };
+  const ended = advanceScene(scene, checkpointedReadings);
   const isWorthSaving =
     isReplay ||
     through - unit.through >= WORTH_SAVING ||
     checkpointedReadings.length >= MAX_TAIL_READINGS;
   const advance = isWorthSaving ? { through, watch: JSON.stringify(watch) } : undefined;
-  ended.push(
-    ...observe(
-      watch,
-      unit,
-      readings.filter(({ ts }) => ts > through),
-    ),
-  );
-  return {
-    now,
-    unit,
-    watch,
-    doorClosedTimes: getDoorClosedTimes(readings),
-    alerts: unit.alerts,
-    listeningSince: unit.listeningSince,
-    ended,
-    advance,
-  };
+  ended.push(...advanceScene(scene, readings.slice(checkpointedReadings.length)));
+  return { ...scene, ended, advance };
 }
 
 /** Brings appliances' watches up to the present, without saving anything. */

@@ -80,7 +80,7 @@ const RECORD = `
   FROM ${CHANGES} WHERE NOT EXISTS (
     SELECT FROM alerts WHERE appliance_id = "applianceId" AND alerts.kind IN ('temp_urgent', 'temp_sustained')
       AND started_at <= ${timeOf('"easedAt"')}
-      AND (cleared_at IS NULL OR cleared_at >= ${timeOf('"startedAt"')}))`;
+      AND coalesce(least(last_reading_at, eased_at), cleared_at, 'infinity') >= ${timeOf('"startedAt"')})`;
 
 /** Puts spells that no alert covered up for review. `reread` is where readings were judged anew. */
 export async function saveLateSpells(
