@@ -1,7 +1,7 @@
 import { DAY, MINUTE } from '@pennyfrost/domain/time';
 
 import { EUI, mqtt, thingsStack } from '~test/server/Feeds/messages';
-import { createClient, START } from '~test/support';
+import { createClient, START, temp } from '~test/support';
 
 import { expect, inspect, test } from './fixtures';
 import { LONG_NAME } from './sampleData';
@@ -115,4 +115,15 @@ test('a busy site shows every sensor, and why messages were rejected', async ({
   await page.getByRole('tab', { name: 'Rejected (2)' }).click();
   await expect(page.getByText(/payload formatter/)).toBeVisible();
   await inspect(page, 'rejected');
+});
+
+test('a long list of sensors shows a page at a time', async ({ page, business, openApp }) => {
+  await business.feed(Array.from({ length: 60 }, (_, index) => temp(`probe-${index}`, START, 3)));
+  await openApp('sensors');
+  await expect(page.getByText(/^probe-/)).toHaveCount(45);
+  await inspect(page, 'sensors-60');
+
+  await pressLastButton(page, /Show more/);
+
+  await expect(page.getByText(/^probe-/)).toHaveCount(60);
 });

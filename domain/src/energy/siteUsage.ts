@@ -1,5 +1,5 @@
 import type { ApplianceUsage, SiteUsage } from '../api';
-import { groupBy, meanOf, sumOf } from '../lists';
+import { compareNames, groupBy, meanOf, sumOf } from '../lists';
 import {
   DAY,
   HOUR,
@@ -88,7 +88,7 @@ function rankAppliances(site: SiteEnergy<DescribedAppliance>, period: Period, ra
       (a, b) =>
         b.charge.gross.cmp(a.charge.gross) ||
         b.current.energy - a.current.energy ||
-        a.appliance.name.localeCompare(b.appliance.name, 'en-GB'),
+        compareNames(a.appliance.name, b.appliance.name),
     );
 }
 

@@ -39,3 +39,15 @@ export function inBatches<Item>(
   }
   return batches;
 }
+
+/** Created on first use, because loading locale data would slow the app's launch. */
+let nameCollator: Intl.Collator | undefined;
+
+/** "Fridge 2" sorts before "Fridge 10", and "éclair" before "Freezer". */
+export function compareNames(left: string, right: string): number {
+  nameCollator ??= new Intl.Collator('en-GB', { numeric: true });
+  return nameCollator.compare(left, right);
+}
+
+export const sortByName = <Item extends { name: string }>(items: readonly Item[]): Item[] =>
+  [...items].sort((left, right) => compareNames(left.name, right.name));

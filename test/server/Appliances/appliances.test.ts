@@ -77,3 +77,15 @@ test('a pause that is over or too long is refused, and the one in force stays', 
   });
   expect(await owner.get(path)).toEqual(paused);
 });
+
+test.each(['appliances', 'live', 'usage?period=7d'])(
+  '%s sorts names by their numbers, ignoring case and accents',
+  async (path) => {
+    const { owner, site, addAppliance } = await createBusiness(standIn);
+    for (const name of ['Fridge 10', 'fridge 2', 'Éclair case']) await addAppliance({ name });
+
+    const { appliances } = await owner.get(`/sites/${site.id}/${path}`);
+
+    expect(appliances.map(({ name }) => name)).toEqual(['Éclair case', 'fridge 2', 'Fridge 10']);
+  },
+);

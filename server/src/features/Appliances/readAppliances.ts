@@ -2,6 +2,7 @@ import type { Transaction } from 'sequelize';
 
 import type { Appliance } from '@pennyfrost/domain/api';
 import { SENSOR_FIELDS } from '@pennyfrost/domain/appliances';
+import { sortByName } from '@pennyfrost/domain/lists';
 import { isoOf } from '~server/common/database';
 import { notFound } from '~server/common/http';
 import type { Services } from '~server/common/services';
@@ -24,14 +25,14 @@ const buildAppliancesSql = (condition: string) => `
     WHERE appliance_id = appliances.id AND ends_at > $now ORDER BY ends_at DESC LIMIT 1
   ) pause ON true
   WHERE ${condition} AND deleted_at IS NULL
-  ORDER BY lower(name), id`;
+  ORDER BY id`;
 
-export function listAppliances(
+export async function listAppliances(
   { database, clock }: Services,
   siteId: string,
 ): Promise<Appliance[]> {
   const bind = { siteId, now: new Date(clock.now()) };
-  return database.query<Appliance>(buildAppliancesSql('site_id = $siteId'), bind);
+  return sortByName(await database.query<Appliance>(buildAppliancesSql('site_id = $siteId'), bind));
 }
 
 export async function readAppliance(

@@ -2,6 +2,7 @@ import { mapLimit } from 'async';
 
 import { SEVERITIES } from '@pennyfrost/domain/alerts';
 import type { Overview, SiteGlance } from '@pennyfrost/domain/api';
+import { sortByName } from '@pennyfrost/domain/lists';
 import type { Period } from '@pennyfrost/domain/time';
 
 import type { SiteRow } from '~server/common/database';
@@ -19,9 +20,9 @@ export async function readOverview(
   orgId: string,
   period: Period,
 ): Promise<Overview> {
-  const rows = await services.database.models.Site.findAll({ where: { orgId }, order: ['name'] });
+  const rows = await services.database.models.Site.findAll({ where: { orgId } });
   const sites = await mapLimit(
-    rows,
+    sortByName(rows),
     SITES_AT_ONCE,
     async ({ id, name, timezone }: SiteRow): Promise<SiteGlance> => {
       const { openAlerts, worstAlert, needsReview } = await readStatus(services, id);

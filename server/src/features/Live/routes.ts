@@ -1,6 +1,7 @@
 import { worstFirst } from '@pennyfrost/domain/alerts';
 import { liveApplianceSchema, liveSiteSchema, type LiveAppliance } from '@pennyfrost/domain/api';
 import { liveView } from '@pennyfrost/domain/health';
+import { sortByName } from '@pennyfrost/domain/lists';
 
 import { onAppliance, onSite } from '~server/common/guards';
 import { notFound, route } from '~server/common/http';
@@ -24,7 +25,7 @@ export const liveRoutes = [
     access: onSite('view'),
     answer: liveSiteSchema,
     handle: async ({ services, caller }) => ({
-      appliances: await readLive(services, { siteId: caller.siteId }),
+      appliances: sortByName(await readLive(services, { siteId: caller.siteId })),
     }),
   }),
   route({

@@ -1,4 +1,5 @@
 import type { Reading, Sensor } from '@pennyfrost/domain/api';
+import { compareNames } from '@pennyfrost/domain/lists';
 import { hamperedChecks } from '@pennyfrost/domain/sensors';
 import { isoTime } from '@pennyfrost/domain/time';
 
@@ -36,7 +37,7 @@ export async function listSensors(
      LEFT JOIN sensor_links ON sensor_key = key AND ended_at IS NULL
      LEFT JOIN appliances ON appliances.id = appliance_id
      WHERE sensors.site_id = $siteId AND key = coalesce($sensorKey, key)
-     ORDER BY sensors.folded_id, sensors.kind`,
+     ORDER BY sensors.kind`,
     { siteId, sensorKey: sensorKey ?? null },
   );
   const latest = await latestReadings(
@@ -47,6 +48,7 @@ export async function listSensors(
   // An ID that was mistyped and then corrected leaves a row that nobody needs to see.
   return sensors
     .filter(({ key, applianceId }) => applianceId !== null || latest.has(key) || key === sensorKey)
+    .sort((left, right) => compareNames(left.sensorId, right.sensorId))
     .map((sensor) => {
       const reading = latest.get(sensor.key);
       return {

@@ -5,6 +5,7 @@ import {
   type NightSpan,
   type SiteEnergy,
 } from '@pennyfrost/domain/energy';
+import { sortByName } from '@pennyfrost/domain/lists';
 import { datesIn, localDate, type DateRange } from '@pennyfrost/domain/time';
 
 import { timeOf } from '~server/common/database';
@@ -48,7 +49,7 @@ const SITE = `
         FROM (SELECT * FROM daily_usage WHERE appliance_id = id AND date BETWEEN $from AND $to
               ORDER BY date) days
       ) used
-      WHERE site_id = $siteId ORDER BY name, id
+      WHERE site_id = $siteId ORDER BY id
     ) appliance
   ) AS appliances
   FROM sites WHERE id = $siteId`;
@@ -98,7 +99,7 @@ export async function readSiteEnergy(
       (earliest, { firstDate }) => (firstDate && firstDate < earliest ? firstDate : earliest),
       localDate(createdAt.getTime(), timezone),
     ),
-    appliances: appliances.map(({ firstDate, days, ...appliance }) => {
+    appliances: sortByName(appliances).map(({ firstDate, days, ...appliance }) => {
       const nights = atNight.get(appliance.id);
       return {
         ...appliance,

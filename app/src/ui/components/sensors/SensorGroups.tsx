@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import type { Sensor } from '@pennyfrost/domain/api';
+import { compareNames } from '@pennyfrost/domain/lists';
 import { t } from '~common/translations';
 import { EmptyState, ListRow, SearchBox } from '~ui/components';
 import { useNow, useSearch } from '~ui/hooks';
@@ -49,7 +50,7 @@ export function SensorGroups({ sensors }: { sensors: Sensor[] }) {
   const unlinked = matches.filter(({ applianceId }) => !applianceId);
   const linked = matches
     .filter(({ applianceId }) => applianceId)
-    .sort((a, b) => (a.applianceName ?? '').localeCompare(b.applianceName ?? ''));
+    .sort((left, right) => compareNames(left.applianceName ?? '', right.applianceName ?? ''));
 
   return (
     <>

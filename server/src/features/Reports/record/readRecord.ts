@@ -1,3 +1,4 @@
+import { sortByName } from '@pennyfrost/domain/lists';
 import type { TemperatureRecordForm } from '@pennyfrost/domain/schemas';
 import { datesIn, getDaySpan, getRangeSpan } from '@pennyfrost/domain/time';
 
@@ -16,9 +17,6 @@ const SITE = `
     ORDER BY created_at
   ) AS ids
   FROM sites JOIN organisations ON organisations.id = org_id WHERE sites.id = $siteId`;
-
-/** "Fridge 2" comes before "Fridge 10". */
-const NUMERIC_COLLATOR = new Intl.Collator('en-GB', { numeric: true });
 
 export async function readRecord(
   services: Services,
@@ -43,6 +41,5 @@ export async function readRecord(
     const record = history && buildApplianceRecord(history, calendar, generatedAt);
     if (record) appliances.push(record);
   }
-  appliances.sort((left, right) => NUMERIC_COLLATOR.compare(left.name, right.name));
-  return { ...names, ...dates, timezone, generatedAt, appliances };
+  return { ...names, ...dates, timezone, generatedAt, appliances: sortByName(appliances) };
 }
