@@ -7,6 +7,9 @@ import type { SentReading } from '../kitchen';
 
 export const USUAL_BATCH = 5 * MINUTE;
 
+/** The simulated clock outruns autovacuum, and dead rows slow every poll of the queues. */
+const READINGS_PER_VACUUM = 5000;
+
 export interface Playing {
   /** The maximum time between posts, in milliseconds. With 0, each reading is posted at its own time. */
   batch?: number;
@@ -24,6 +27,9 @@ export async function playReadings(
   let pending: SentReading[] = [];
   let lastPostAt = -Infinity;
   for (const [index, reading] of readings.entries()) {
+    if ((index + 1) % READINGS_PER_VACUUM === 0) {
+      await standIn.services.database.sequelize.query('VACUUM unjudged_spans, unrolled_spans');
+    }
     pending.push(reading);
     const next = readings[index + 1];
     if (next?.ts === reading.ts) continue;
