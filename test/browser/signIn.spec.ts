@@ -1,7 +1,6 @@
 import { DAY } from '@pennyfrost/domain/time';
 
 import { findLatestCode } from '~dev/client';
-import {} from '~test/support';
 
 import { expect, inspect, onShow, openTab, test } from './fixtures';
 import { askForCode, enterCode, press, pressRow, signInOnScreen } from './signIn';

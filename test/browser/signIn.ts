@@ -1,5 +1,4 @@
 import { findLatestCode } from '~dev/client';
-import {} from '~test/support';
 
 export const press = (scope, name) => scope.getByRole('button', { name, exact: true }).click();
 

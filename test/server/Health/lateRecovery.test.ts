@@ -24,42 +24,31 @@ const getClearedMessages = async (fridge, kind) =>
     .map(({ message }) => message)
     .sort();
 
-test.each([1, 8])(
-  'a warm alert takes its end and peak from a backlog in %i post(s)',
-  async (postCount) => {
+describe.each([1, 8])('with a backlog in %i post(s)', (postCount) => {
+  async function getWarmMessages(getTemperature) {
     const fridge = await watchAppliance(standIn, { tempSensorId: 'probe' });
+    const createReading = (time, minute) => temp('probe', time, getTemperature(minute));
+    await feedAcrossOutage(fridge, createReading, postCount);
+    return getClearedMessages(fridge, 'temp_urgent');
+  }
+
+  test('a warm alert takes its end and peak from it', async () => {
     const getTemperature = (minute) => (minute < 10 ? 9 : minute < 40 ? 15 : 3);
 
-    await feedAcrossOutage(
-      fridge,
-      (time, minute) => temp('probe', time, getTemperature(minute)),
-      postCount,
-    );
-
-    expect(await getClearedMessages(fridge, 'temp_urgent')).toEqual([
+    expect(await getWarmMessages(getTemperature)).toEqual([
       'Dairy fridge was too warm for 40 min, and its air peaked at 15.0 °C. It is back to normal.',
     ]);
-  },
-);
+  });
 
-test.each([1, 8])(
-  'a second warm spell in a backlog of %i post(s) is recorded separately',
-  async (postCount) => {
-    const fridge = await watchAppliance(standIn, { tempSensorId: 'probe' });
+  test('a second warm spell is recorded separately', async () => {
     const getTemperature = (minute) => (minute < 20 ? 9 : minute >= 100 && minute < 150 ? 18 : 3);
 
-    await feedAcrossOutage(
-      fridge,
-      (time, minute) => temp('probe', time, getTemperature(minute)),
-      postCount,
-    );
-
-    expect(await getClearedMessages(fridge, 'temp_urgent')).toEqual([
+    expect(await getWarmMessages(getTemperature)).toEqual([
       'Dairy fridge was too warm for 20 min, and its air peaked at 9.0 °C. It is back to normal.',
       'Dairy fridge was too warm for 50 min, and its air peaked at 18.0 °C. It is back to normal.',
     ]);
-  },
-);
+  });
+});
 
 test('a warm spell that arrives after the alert around it has cleared is recorded', async () => {
   const fridge = await watchAppliance(standIn, { tempSensorId: 'probe' });

@@ -1,3 +1,4 @@
+import { maxOrNull } from '../../lists';
 import { lengthOf, type Span } from '../../time';
 import { POWER_OFF, RESTS } from '../thresholds';
 import type { Unit } from '../unit';
@@ -35,7 +36,7 @@ export const forgetRestsFrom = ({ seen, learnedAt }: Rests, time: number): Rests
 /** Null while the unit has no habit of resting. */
 export function longestRest(rests: Rests, { learning }: Unit, now: number): number | null {
   const lengths = remembered(rests, now).map(lengthOf);
-  return learning && rests.learnedAt !== null && lengths.length > 0 ? Math.max(...lengths) : null;
+  return learning && rests.learnedAt !== null ? maxOrNull(lengths) : null;
 }
 
 /** How long the unit may draw nothing before it counts as switched off. */
